@@ -1,0 +1,117 @@
+const assert = require("node:assert/strict");
+const fs = require("node:fs");
+const path = require("node:path");
+const { test } = require("node:test");
+
+const { findFiles, generateProject, readText, resolveLinking, root } = require("./project");
+const { readPlist, readTargets } = require("./xcodeProject");
+
+const folder = generateProject("ios");
+const info = readPlist(folder, "DayBoard/Info.plist");
+const targets = readTargets(folder);
+const app = targets.find(({ name }) => name === "DayBoard");
+const widgets = targets.find(({ name }) => name === "ExpoWidgetsTarget");
+const GROUP = "group.app.dayboard";
+
+test("the app and the widgets share one App Group and have no other entitlement, such as push", () => {
+  for (const { name } of [app, widgets]) {
+    assert.deepEqual(
+      { ...readPlist(folder, `${name}/${name}.entitlements`) },
+      { "com.apple.security.application-groups": [GROUP] },
+    );
+    assert.equal(readPlist(folder, `${name}/Info.plist`).ExpoWidgetsAppGroupIdentifier, GROUP);
+  }
+  assert.deepEqual(info.UIBackgroundModes.sort(), ["fetch", "processing"]);
+});
+
+test("only calendars and alarms are asked for, in English and Turkish", () => {
+  const keys = Object.keys(info).filter((key) => key.endsWith("UsageDescription"));
+  assert.deepEqual(keys.sort(), [
+    "NSAlarmKitUsageDescription",
+    "NSCalendarsFullAccessUsageDescription",
+    "NSCalendarsUsageDescription",
+  ]);
+  assert.deepEqual(info.CFBundleLocalizations, ["en", "tr"]);
+  for (const key of keys) {
+    assert.equal(readStrings("en", "InfoPlist")[key], info[key]);
+    assert.notEqual(readStrings("tr", "InfoPlist")[key] ?? info[key], info[key]);
+  }
+});
+
+test("the app is dark, rotates, runs on iPad, opens dayboard:// links and embeds Inter", () => {
+  assert.equal(info.UIUserInterfaceStyle, "Dark");
+  assert.equal(info.UISupportedInterfaceOrientations.length, 4);
+  assert.equal(app.settings.TARGETED_DEVICE_FAMILY, "1,2");
+  assert.ok(info.CFBundleURLTypes[0].CFBundleURLSchemes.includes("dayboard"));
+  assert.deepEqual(info.UIAppFonts, [
+    "Inter_400Regular.ttf",
+    "Inter_600SemiBold.ttf",
+    "Inter_700Bold.ttf",
+  ]);
+});
+
+test("the widget extension is embedded, with both widgets in their sizes", () => {
+  assert.deepEqual(app.phases["Embed Foundation Extensions"], [widgets.product]);
+  assert.deepEqual(widgets.phases.Sources.sort(), ["Agenda.swift", "Tiles.swift", "index.swift"]);
+  assert.match(readWidget("Tiles"), /\[\.systemSmall, \.systemMedium, \.systemLarge\]/);
+  assert.match(readWidget("Agenda"), /\[\.systemSmall, \.systemMedium, \.accessoryRectangular/);
+});
+
+test("each widget has a layout for before the app is first opened", () => {
+  const registry = readText(folder, "ios", widgets.name, "ExpoWidgetsLayoutRegistry.config.json");
+  const found = JSON.parse(registry).widgets.filter(({ initialLayout }) =>
+    fs.existsSync(path.join(root, initialLayout)),
+  );
+  assert.deepEqual(found.map(({ name }) => name).sort(), ["Agenda", "Tiles"]);
+});
+
+test("the gallery's names and descriptions reach the extension in Turkish", () => {
+  assert.ok(widgets.phases.Resources.includes("tr.lproj/Localizable.strings"));
+  const source = readWidget("Tiles") + readWidget("Agenda");
+  const texts = [...source.matchAll(/\.(?:configurationDisplayName|description)\("(.+)"\)/g)];
+  assert.equal(texts.length, 4);
+  for (const [, text] of texts) {
+    assert.notEqual(readStrings("tr", "Localizable")[text] ?? text, text);
+  }
+});
+
+test("the watch app is embedded as the phone app's companion", () => {
+  const watch = targets.find(({ settings }) => settings.SDKROOT === "watchos");
+  assert.ok(watch, "there is no watchOS target");
+  assert.deepEqual(app.phases["Embed Watch Content"], [watch.product]);
+  assert.equal(watch.settings.INFOPLIST_KEY_WKCompanionAppBundleIdentifier, "app.dayboard");
+  assert.match(watch.settings.PRODUCT_BUNDLE_IDENTIFIER, /^app\.dayboard\./);
+});
+
+test("our modules, the widget library and the watch library are linked", () => {
+  const { modules, libraries } = resolveLinking(folder, "ios");
+  assert.equal(modules["day-board-system"].pods[0].podName, "DayBoardSystem");
+  assert.equal(modules["day-board-alarm"].pods[0].podName, "DayBoardAlarm");
+  assert.ok("expo-widgets" in modules);
+  assert.ok("react-native-watch-connectivity" in libraries);
+  assert.ok(!("@bacons/apple-targets" in modules));
+});
+
+test("the folders kept out of backup are the ones that the libraries write to", () => {
+  const ours = readText(findFiles(path.join(root, "modules/day-board-system"), /\.swift$/)[0]);
+  assert.match(ours, /isExcludedFromBackup = true/);
+  assert.match(ours, /documentsDirectory\.appendingPathComponent\("SQLite"\)/);
+  assert.match(
+    readText(root, "node_modules/expo-sqlite/ios/SQLiteModule.swift"),
+    /documentDirectory\?\.appendingPathComponent\("SQLite"\)/,
+  );
+  assert.match(ours, /"ExpoWidgetsAppGroupIdentifier"[^]*"Library\/Preferences"/);
+  assert.match(
+    readText(root, "node_modules/expo-widgets/ios/WidgetsStorage.swift"),
+    /UserDefaults\(suiteName: appGroupIdentifier\)/,
+  );
+});
+
+function readWidget(name) {
+  return readText(folder, "ios", widgets.name, `${name}.swift`);
+}
+
+function readStrings(language, table) {
+  const text = readText(folder, `ios/DayBoard/Supporting/${language}.lproj/${table}.strings`);
+  return Object.fromEntries([...text.matchAll(/"(.+)" = "(.+)";/g)].map((match) => match.slice(1)));
+}
