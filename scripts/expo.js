@@ -5,8 +5,6 @@ const env = {
   EXPO_NO_TELEMETRY: "1",
   EXPO_NO_TYPESCRIPT_SETUP: "1",
   EXPO_OFFLINE: "1",
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
-  EXPO_UNSTABLE_TREE_SHAKING: "1",
   ...process.env,
 };
 
