@@ -1,0 +1,10 @@
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_NOTES_LENGTH = 10_000;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_UNIT_LENGTH = 20;
+export const MAX_COUNT = 50;
+
+/** How many days the board reaches on each side of today. */
+export const BOARD_REACH_DAYS = 7;
+export const REMINDER_DAYS = 14;
+export const CELEBRATION_MEMORY_DAYS = 14;

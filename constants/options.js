@@ -1,0 +1,21 @@
+export const GOAL_TYPES = ["daily", "weekly"];
+export const REMINDER_KINDS = ["notification", "alarm"];
+export const REMINDER_OFFSETS = [0, 5, 10, 15, 30];
+export const WEEK_STARTS = ["mon", "sun"];
+export const LANGUAGES = ["system", "en", "tr"];
+
+/** Weekdays are a bitmask: Monday is 1 and Sunday is 64. */
+export const EVERY_WEEKDAY = 127;
+
+export const DEFAULT_SETTINGS = {
+  firstRunDone: false,
+  visibleCalendarIds: [],
+  knownCalendarIds: [],
+  briefEnabled: false,
+  briefHour: 7,
+  weekStart: "mon",
+  language: "system",
+  celebratedDates: [],
+  // The day whose last tile was checked off, until the board has shown its celebration.
+  celebrationDue: null,
+};

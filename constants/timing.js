@@ -1,0 +1,10 @@
+/** How long tiles stay put after a check, so the next tap lands where it was aimed. */
+export const HOLD_MS = 600;
+export const UNDO_MS = 5000;
+export const BANNER_MS = 5000;
+export const FAILURE_MS = 8000;
+export const LONG_PRESS_MS = 350;
+
+/** The quiet time after a write before it is published, which merges a burst into one run. */
+export const PUBLISH_DELAY_MS = 250;
+export const MINUTE_MS = 60_000;

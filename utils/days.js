@@ -1,0 +1,70 @@
+// All day arithmetic. A day is a local "YYYY-MM-DD" and a time is a wall-clock "HH:mm", so both
+// compare as strings. An instant is epoch milliseconds.
+import { addDays as addDaysToDate } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { formatISO } from "date-fns/formatISO";
+import { getISODay } from "date-fns/getISODay";
+import { lightFormat } from "date-fns/lightFormat";
+
+export function dayOf(instant) {
+  return formatISO(instant, { representation: "date" });
+}
+
+export function utcDayOf(instant) {
+  return new Date(instant).toISOString().slice(0, 10);
+}
+
+export function timeOf(instant) {
+  return lightFormat(instant, "HH:mm");
+}
+
+/** A time that daylight saving skips moves forward; one that occurs twice is the first. */
+export function instantAt(day, time = "00:00") {
+  const [year, month, date] = day.split("-");
+  const [hour, minute] = time.split(":");
+  return new Date(+year, month - 1, +date, +hour, +minute).getTime();
+}
+
+export function addDays(day, amount) {
+  return dayOf(addDaysToDate(noonOf(day), amount));
+}
+
+export function daysBetween(from, to) {
+  return differenceInCalendarDays(noonOf(to), noonOf(from));
+}
+
+export function daysFrom(first, length) {
+  const noon = noonOf(first);
+  return Array.from({ length }, (_, offset) => dayOf(addDaysToDate(noon, offset)));
+}
+
+/** Monday is 1 and Sunday is 7. */
+export function weekdayOf(day) {
+  return getISODay(noonOf(day));
+}
+
+export function weekdayBit(weekday) {
+  return 1 << (weekday - 1);
+}
+
+export function firstDayOfWeek(day, weekStart) {
+  const weekday = weekdayOf(day);
+  return addDays(day, weekStart === "sun" ? -(weekday % 7) : 1 - weekday);
+}
+
+/** The week that holds `day`, as seven `{ date, weekday }`. */
+export function weekOf(day, weekStart) {
+  return daysFrom(firstDayOfWeek(day, weekStart), 7).map((date, index) => ({
+    date,
+    weekday: weekStart === "sun" ? index || 7 : index + 1,
+  }));
+}
+
+export function earlierDay(one, other) {
+  return one < other ? one : other;
+}
+
+// Clocks never change at noon, so whole days can be added to it safely.
+function noonOf(day) {
+  return instantAt(day, "12:00");
+}
