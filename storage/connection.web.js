@@ -1,0 +1,23 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+// A reload briefly overlaps the page it replaces, which is no reason to say anything.
+const PATIENCE_MS = 700;
+
+let claim = null;
+
+export async function openConnection(name) {
+  await claimDatabase();
+  const db = await openDatabaseAsync(name);
+  // The browser's SQLite has no shared memory, so write-ahead logging needs the file to itself.
+  await db.execAsync("PRAGMA locking_mode = EXCLUSIVE");
+  return db;
+}
+
+/** Only one tab can open the database. This waits for its turn, then holds it for the page's life. */
+export async function claimDatabase(onWaiting = () => {}) {
+  claim ??= new Promise((resolve, reject) => {
+    navigator.locks.request("day-board-database", () => new Promise(() => resolve())).catch(reject);
+  });
+  const timer = setTimeout(onWaiting, PATIENCE_MS);
+  await claim.finally(() => clearTimeout(timer));
+}

@@ -1,0 +1,69 @@
+import isEqual from "fast-deep-equal";
+import { createStore } from "zustand/vanilla";
+import { tilesOn } from "../utils/board";
+
+export const boardStore = createStore(() => ({
+  /** Why the database is not open: null, "waiting" (for another tab), "newer" or "unreadable". */
+  obstacle: null,
+  /** `{ today, settings, tasks, habits }` as last committed, or null before the first read. */
+  data: null,
+  selectedDay: null,
+  /** The selected day's tiles by id, and those ids as laid out. */
+  tiles: new Map(),
+  order: [],
+  /** The tiles as they stood when a tap froze their order, or null. */
+  held: null,
+  /** `{ day, connected, events }`, or null before the first read. */
+  agenda: null,
+  now: 0,
+  inBackground: false,
+  /** The check that Undo would take back. */
+  lastCheck: null,
+  /** `{ key }`, naming the message of a failed action. */
+  failure: null,
+}));
+
+/** A new day always brings the board back to today. */
+export function showData(data) {
+  const isNewDay = data.today !== boardStore.getState().data?.today;
+  layOut(isNewDay ? { data, selectedDay: data.today, held: null } : { data });
+}
+
+export function showDay(selectedDay) {
+  layOut({ selectedDay, held: null });
+}
+
+export function holdOrder() {
+  const { held, order, tiles } = boardStore.getState();
+  if (!held) boardStore.setState({ held: order.map((id) => tiles.get(id)) });
+}
+
+export function releaseOrder() {
+  if (boardStore.getState().held) layOut({ held: null });
+}
+
+// Whatever is unchanged keeps its identity, so only what changed is drawn again.
+function layOut(changes) {
+  boardStore.setState((previous) => {
+    const { data, selectedDay, held } = { ...previous, ...changes };
+    const shown = inHeldOrder(tilesOn(data, selectedDay), held);
+    const ids = shown.map((tile) => tile.id);
+    return {
+      ...changes,
+      tiles: new Map(shown.map((tile) => [tile.id, reuse(previous.tiles.get(tile.id), tile)])),
+      order: reuse(previous.order, ids),
+    };
+  });
+}
+
+// A tile that a check sends to another day's board shows its new state until the hold ends.
+function inHeldOrder(tiles, held) {
+  if (!held) return tiles;
+  const placed = new Map(held.map((tile) => [tile.id, { ...tile, done: !tile.done }]));
+  for (const tile of tiles) placed.set(tile.id, tile);
+  return [...placed.values()];
+}
+
+function reuse(previous, next) {
+  return isEqual(previous, next) ? previous : next;
+}
