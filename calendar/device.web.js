@@ -1,0 +1,1 @@
+export { standIn as device } from "./standIn";

@@ -1,0 +1,55 @@
+export default {
+  common: {
+    appName: "Day Board",
+    back: "Back",
+    cancel: "Cancel",
+    close: "Close",
+    delete: "Delete",
+    edit: "Edit",
+    retry: "Try again",
+    save: "Save",
+    settings: "Settings",
+    today: "Today",
+    tomorrow: "Tomorrow",
+    yesterday: "Yesterday",
+  },
+  welcome: {
+    title: "Your day on one board",
+    together: "Today’s events, tasks and habits, side by side.",
+    private: "Everything stays on this phone. No account, no server, no ads.",
+    calendars: "Your calendars are only read, never copied or changed.",
+    skip: "Not now",
+  },
+  failure: {
+    save: "That couldn’t be saved, so nothing has changed. Try again.",
+  },
+  obstacle: {
+    waiting: {
+      title: "Day Board is open in another tab",
+      body: "Only one tab can use your data at a time. Close the other one and this tab will carry on.",
+    },
+    newer: {
+      title: "Update Day Board",
+      body: "Your data was saved by a newer version. It is untouched, and will open once you update.",
+    },
+    unreadable: {
+      title: "Your data couldn’t be opened",
+      body: "Nothing has been changed or deleted. Check that there is free storage, then try again.",
+    },
+    crashed: {
+      title: "Something went wrong",
+      body: "Your tasks and habits are safe.",
+    },
+  },
+  notFound: {
+    title: "Not found",
+    body: "There is nothing here. It may have been deleted.",
+    toBoard: "Go to today",
+  },
+  sample: {
+    calendar: "Sample calendar",
+    meeting: "Sample: team meeting",
+    lunch: "Sample: lunch",
+    walk: "Sample: evening walk",
+  },
+};

@@ -1,0 +1,21 @@
+import board from "./board";
+import common from "./common";
+import forms from "./forms";
+import invalid from "./invalid";
+import pages from "./pages";
+import reminders from "./reminders";
+import settings from "./settings";
+import watch from "./watch";
+import widgets from "./widgets";
+
+export default {
+  ...common,
+  ...board,
+  ...invalid,
+  ...forms,
+  ...reminders,
+  ...pages,
+  ...settings,
+  ...widgets,
+  ...watch,
+};
