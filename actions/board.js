@@ -1,0 +1,79 @@
+// What a person does on the board itself.
+import { HOLD_MS } from "../constants/timing";
+import { putSortIndexes } from "../storage/sortOrder";
+import { boardStore, holdOrder, releaseOrder, showDay } from "../store/boardStore";
+import { celebratedDatesWith } from "../utils/celebration";
+import { changeForTap } from "../utils/checks";
+import { displacedTile, movedSortIndexes } from "../utils/ordering";
+import { checkItem } from "./checks";
+import { commit, reportFailure } from "./commit";
+import { changeSettings } from "./settings";
+
+const justDone = new Set();
+let releaseTimer = null;
+
+export function selectDay(day) {
+  showDay(day);
+}
+
+export function selectToday() {
+  const { data } = boardStore.getState();
+  if (data) showDay(data.today);
+}
+
+/** A tap on a tile's circle, unless another change is given. Resolves to checkItem's outcome. */
+export async function checkTile(tile, change = changeForTap(tile)) {
+  if (change.kind === "reopen" && justDone.has(tile.id)) return null;
+
+  clearTimeout(releaseTimer);
+  holdOrder();
+  const checking = checkItem({ itemId: tile.id, date: tile.date, change });
+  const outcome = (await reportFailure(checking)) ? await checking : null;
+
+  if (outcome) boardStore.setState({ lastCheck: outcome });
+  if (outcome?.done) {
+    justDone.add(tile.id);
+    setTimeout(() => justDone.delete(tile.id), HOLD_MS);
+  }
+  clearTimeout(releaseTimer);
+  releaseTimer = setTimeout(releaseOrder, HOLD_MS);
+  return outcome;
+}
+
+export async function undoLastCheck() {
+  const { lastCheck } = boardStore.getState();
+  if (!lastCheck) return;
+  forgetLastCheck();
+  await reportFailure(checkItem(lastCheck.undo));
+}
+
+export function forgetLastCheck() {
+  boardStore.setState({ lastCheck: null });
+}
+
+/** Moves a tile to a position on the board as it is laid out. Resolves to whether it moved. */
+export async function moveTile(id, toIndex) {
+  const { order, tiles } = boardStore.getState();
+  const shown = order.map((shownId) => tiles.get(shownId));
+  const displaced = displacedTile(shown, order.indexOf(id), toIndex);
+  if (!displaced) return false;
+
+  const saved = await reportFailure(
+    commit((db, data) => putSortIndexes(db, movedSortIndexes(data, id, displaced.id))),
+  );
+  releaseOrder();
+  return saved;
+}
+
+export function markCelebrated() {
+  return changeSettings(({ settings, today }) => ({
+    celebrationDue: null,
+    celebratedDates: celebratedDatesWith(settings.celebratedDates, today),
+  }));
+}
+
+/** Resolves to the tile's new position, counting from one, or to null if it stayed. */
+export async function moveTileBy(id, step) {
+  const toIndex = boardStore.getState().order.indexOf(id) + step;
+  return (await moveTile(id, toIndex)) ? boardStore.getState().order.indexOf(id) + 1 : null;
+}

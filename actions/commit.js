@@ -1,0 +1,54 @@
+// The one way that stored data changes and reaches the store.
+import { applyLanguage } from "../i18n";
+import { readBoardData } from "../storage/boardData";
+import { inTransaction, withDatabase } from "../storage/database";
+import { boardStore, showData } from "../store/boardStore";
+import { dayOf } from "../utils/days";
+
+/**
+ * Runs `work(db, data)` in the queue, in one transaction, then updates the store. It rejects if the
+ * write failed, and then nothing has changed. The board data is read again afterwards, unless
+ * `work` spares that by returning the new data itself.
+ */
+export function commit(work) {
+  return withDatabase(async (db) => {
+    const data = await inTransaction(db, async () => {
+      const before = await currentData(db);
+      return (await work(db, before)) ?? readBoardData(db, before.today);
+    });
+    show(data);
+  });
+}
+
+export function reloadData() {
+  return withDatabase(async (db) => show(await readBoardData(db, dayOf(Date.now()))));
+}
+
+/** Resolves to whether the action succeeded, and tells the person if it did not. */
+export async function reportFailure(action, key = "failure.save") {
+  try {
+    await action;
+    return true;
+  } catch {
+    boardStore.setState({ failure: { key } });
+    return false;
+  }
+}
+
+export function dismissFailure() {
+  boardStore.setState({ failure: null });
+}
+
+// With no screen mounted, or just after midnight, the store is empty or a day behind.
+function currentData(db) {
+  const { data } = boardStore.getState();
+  const today = dayOf(Date.now());
+  return data?.today === today ? data : readBoardData(db, today);
+}
+
+function show(data) {
+  const shown = boardStore.getState().data;
+  if (data === shown) return;
+  if (data.settings !== shown?.settings) applyLanguage(data.settings.language);
+  showData(data);
+}

@@ -1,0 +1,3 @@
+export async function takeInWidgetChecks() {}
+
+export async function syncWidgets() {}

@@ -1,0 +1,34 @@
+import "../global.css";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import FailureNotice from "../components/FailureNotice";
+import Obstacle from "../components/Obstacle";
+import Routes from "../components/Routes";
+import SheetHost from "../components/ui/SheetHost";
+import { useDocument } from "../hooks/useDocument";
+import { useLaunch } from "../hooks/useLaunch";
+
+// The splash stays until the board can be drawn whole.
+preventAutoHideAsync();
+
+export default function RootLayout() {
+  const { ready, firstRunDone, obstacle, retry } = useLaunch();
+  useDocument();
+
+  if (obstacle) return <Obstacle reason={obstacle} onRetry={retry} />;
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="light" />
+      <SheetHost>
+        <Routes firstRunDone={firstRunDone} />
+      </SheetHost>
+      <FailureNotice />
+    </GestureHandlerRootView>
+  );
+}
+
+export function ErrorBoundary({ retry }) {
+  return <Obstacle reason="crashed" onRetry={retry} />;
+}

@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { View } from "react-native";
+import BoardBody from "../components/board/BoardBody";
+import BoardFooter from "../components/board/BoardFooter";
+import BoardHeader from "../components/board/BoardHeader";
+import Celebration from "../components/board/Celebration";
+import DayPicker from "../components/board/DayPicker";
+import Screen from "../components/ui/Screen";
+
+export default function BoardScreen() {
+  const [isPicking, setPicking] = useState(false);
+
+  return (
+    <Screen>
+      <BoardHeader isPicking={isPicking} setPicking={setPicking} />
+      <View className="flex-1">
+        <View className="flex-1" aria-hidden={isPicking} inert={isPicking} collapsable={false}>
+          <BoardBody />
+          <BoardFooter />
+        </View>
+        <Celebration />
+        {isPicking ? <DayPicker onClose={() => setPicking(false)} /> : null}
+      </View>
+    </Screen>
+  );
+}

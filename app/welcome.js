@@ -1,0 +1,51 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import Lock from "lucide-react-native/icons/lock";
+import { ScrollView, View } from "react-native";
+import BoardMark from "../components/BoardMark";
+import Button from "../components/ui/Button";
+import Screen from "../components/ui/Screen";
+import Txt from "../components/ui/Txt";
+import { useFirstRun } from "../hooks/useFirstRun";
+import { useWords } from "../hooks/useWords";
+import { colors } from "../src/design";
+
+const POINTS = [
+  { key: "together", Icon: LayoutGrid },
+  { key: "private", Icon: Lock },
+  { key: "calendars", Icon: CalendarDays },
+];
+
+export default function WelcomeScreen() {
+  const { t } = useWords();
+  const { connect, skip } = useFirstRun();
+
+  return (
+    <Screen>
+      <ScrollView contentContainerClassName="w-full max-w-pageWidth grow self-center p-6">
+        <View className="grow justify-center gap-5 py-6">
+          <BoardMark />
+          <Txt variant="title" role="heading" className="mt-2">
+            {t("welcome.title")}
+          </Txt>
+          {POINTS.map(({ key, Icon }) => (
+            <View key={key} className="flex-row gap-3">
+              <Icon size={20} color={colors.textSecondary} />
+              <Txt tone="secondary" className="flex-1">
+                {t(`welcome.${key}`)}
+              </Txt>
+            </View>
+          ))}
+        </View>
+        <Button testID="welcome-connect" title={t("events.connect")} onPress={connect} />
+        <Button
+          testID="welcome-skip"
+          title={t("welcome.skip")}
+          variant="plain"
+          onPress={skip}
+          className="mt-2"
+        />
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { Stack } from "expo-router";
+import { useReminderTaps } from "../hooks/useReminderTaps";
+import { colors } from "../src/design";
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.background },
+};
+
+const AFTER_FIRST_RUN = [
+  "index",
+  "new",
+  "settings",
+  "today",
+  "task/[id]/index",
+  "task/[id]/edit",
+  "habit/[id]/index",
+  "habit/[id]/edit",
+];
+
+export default function Routes({ firstRunDone }) {
+  useReminderTaps();
+  return (
+    <Stack screenOptions={SCREEN_OPTIONS}>
+      <Stack.Protected guard={firstRunDone}>
+        {AFTER_FIRST_RUN.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={!firstRunDone}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

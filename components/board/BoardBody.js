@@ -1,0 +1,25 @@
+import { View } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { useBoardGeometry } from "../../hooks/useBoardGeometry";
+import { layout } from "../../src/design";
+import EventStrip from "./EventStrip";
+import TileGrid from "./TileGrid";
+
+// The last row scrolls clear of the add button.
+const CONTENT = { flexGrow: 1, paddingBottom: layout.addButton + 2 * layout.margin };
+
+export default function BoardBody() {
+  const scrollRef = useAnimatedRef();
+  const { stripHeight, ...grid } = useBoardGeometry();
+
+  return (
+    <Animated.ScrollView ref={scrollRef} contentContainerStyle={CONTENT}>
+      <View style={{ height: stripHeight }}>
+        <EventStrip />
+      </View>
+      <View className="mt-3 grow px-margin">
+        <TileGrid scrollRef={scrollRef} {...grid} />
+      </View>
+    </Animated.ScrollView>
+  );
+}

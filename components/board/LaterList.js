@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { openItem } from "../../hooks/navigation";
+import { useLaterTasks } from "../../hooks/useDay";
+import { useWords } from "../../hooks/useWords";
+import Tappable from "../ui/Tappable";
+import Txt from "../ui/Txt";
+
+export default function LaterList({ today, onOpen }) {
+  const { t, fullDate } = useWords();
+  const tasks = useLaterTasks();
+
+  function open({ id }) {
+    onOpen();
+    openItem({ kind: "task", id });
+  }
+
+  return (
+    <View className="mt-2 gap-2 px-2.5">
+      <Txt variant="strong" role="heading">
+        {t("board.later")}
+      </Txt>
+      {tasks.length === 0 ? (
+        <Txt variant="detail" tone="secondary">
+          {t("board.laterEmpty")}
+        </Txt>
+      ) : null}
+      {tasks.map((task) => (
+        <Tappable
+          key={task.id}
+          onPress={() => open(task)}
+          className="rounded-card bg-graphite px-3.5 py-2.5"
+        >
+          <Txt variant="strong" numberOfLines={2}>
+            {task.title}
+          </Txt>
+          <Txt variant="detail" tone="secondary">
+            {fullDate(task.dueDate, today)}
+          </Txt>
+        </Tappable>
+      ))}
+    </View>
+  );
+}

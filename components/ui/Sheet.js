@@ -1,0 +1,54 @@
+import { Portal } from "@rn-primitives/portal";
+import { useEffect, useId } from "react";
+import { Keyboard, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDismiss } from "../../hooks/useDismiss";
+import { useWords } from "../../hooks/useWords";
+import { coverPage } from "./SheetHost";
+import Txt from "./Txt";
+
+/** Shown while mounted. Its children render under the root, outside their parent's contexts. */
+export default function Sheet({ title, onClose, children }) {
+  const { t } = useWords();
+  const name = useId();
+  const { top, bottom } = useSafeAreaInsets();
+
+  useDismiss(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    return coverPage();
+  }, []);
+
+  return (
+    <Portal name={name}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        className="absolute inset-0 bg-scrim"
+        style={{ paddingTop: top }}
+      >
+        <Pressable
+          role="button"
+          aria-label={t("common.close")}
+          onPress={onClose}
+          className="min-h-target grow"
+        />
+        <View
+          className="w-full max-w-pageWidth shrink self-center rounded-t-tile bg-surface"
+          style={{ paddingBottom: bottom }}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-4 p-margin pt-5">
+              <Txt variant="heading" role="heading">
+                {title}
+              </Txt>
+              {children}
+            </View>
+          </ScrollView>
+        </View>
+      </View>
+    </Portal>
+  );
+}

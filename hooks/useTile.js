@@ -1,0 +1,31 @@
+import { checkTile, moveTileBy } from "../actions/board";
+import { checkedText } from "../i18n/tileText";
+import { announce, checkHaptic } from "./feedback";
+import { openItem } from "./navigation";
+import { useBoardState } from "./useBoardState";
+
+/** Follows one tile, so that a check on another never draws it again. */
+export function useTile(id, words) {
+  const tile = useBoardState(({ tiles }) => tiles.get(id));
+
+  async function check(change) {
+    const outcome = await checkTile(tile, change);
+    if (!outcome) return;
+    checkHaptic(outcome);
+    announce(checkedText(outcome, words));
+  }
+
+  async function move(step) {
+    const position = await moveTileBy(id, step);
+    if (position) announce(words.t("tile.moved", { title: tile.title, position }));
+  }
+
+  return {
+    tile,
+    open: () => openItem(tile),
+    check: () => check(),
+    removeOne: () => check({ kind: "remove" }),
+    moveEarlier: () => move(-1),
+    moveLater: () => move(1),
+  };
+}

@@ -1,0 +1,9 @@
+// The system can start the app with no screen, so whatever it may call is registered here.
+import "expo-router/entry";
+import { registerBackgroundRefresh } from "./actions/backgroundRefresh";
+import { registerWatch } from "./actions/watchEntry";
+import { registerWidgets } from "./actions/widgetEntry";
+
+registerWidgets();
+registerWatch();
+registerBackgroundRefresh();
