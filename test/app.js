@@ -1,0 +1,42 @@
+// Drives the real screens.
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
+import { HOLD_MS } from "../constants/timing";
+
+/** Lets this much time pass, and everything that it sets off finish. */
+export function wait(ms = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Long enough for tiles to move and for a write to be published. */
+export function settle() {
+  return wait(HOLD_MS + 100);
+}
+
+export async function openApp(initialUrl = "/") {
+  const app = await renderRouter("./app", { initialUrl });
+  await wait();
+  await settle();
+  return app;
+}
+
+/** Takes an element or a test id. */
+export async function press(target) {
+  await fireEvent.press(typeof target === "string" ? screen.getByTestId(target) : target);
+  await wait();
+}
+
+export function pressButton(name) {
+  return press(screen.getByRole("button", { name }));
+}
+
+/** "active" or "background". */
+export async function setAppState(state) {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener(state)));
+  await settle();
+}
+
+export function tileOrder() {
+  return screen.queryAllByTestId(/^tile-/).map(({ props }) => props.testID.replace("tile-", ""));
+}

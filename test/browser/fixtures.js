@@ -1,0 +1,29 @@
+const { test: base, expect } = require("@playwright/test");
+
+/** 10:15 on Wednesday 2027-01-06 in Istanbul. */
+const NOW = new Date("2027-01-06T07:15:00Z");
+
+// Every browser test starts at that moment, and fails on a console error or an outside request.
+const test = base.extend({
+  async page({ page, context, baseURL }, run) {
+    const faults = [];
+    page.on("pageerror", (error) => faults.push(error.stack));
+    page.on("console", (message) => message.type() === "error" && faults.push(message.text()));
+    context.on("request", (request) => {
+      if (new URL(request.url()).origin !== baseURL) faults.push(`Request to ${request.url()}`);
+    });
+    await context.clock.install({ time: NOW });
+
+    await run(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+/** Opens a fresh install and passes the first-run screen. */
+async function openBoard(page, { connect = false } = {}) {
+  await page.goto("/");
+  await page.getByTestId(connect ? "welcome-connect" : "welcome-skip").tap();
+  await page.getByTestId("board-date").waitFor();
+}
+
+module.exports = { expect, NOW, openBoard, test };

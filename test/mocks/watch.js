@@ -1,0 +1,1 @@
+// Stands in for the device libraries behind watch.
