@@ -1,0 +1,46 @@
+import * as ExpoCalendar from "expo-calendar";
+import { PermissionsAndroid } from "react-native";
+import * as ios from "../../calendar/access";
+import * as android from "../../calendar/access.android";
+
+jest.mock("expo-calendar", () => ({
+  EntityTypes: { EVENT: "event" },
+  getCalendars: jest.fn(async () => [{ id: "c1", title: "Work", color: null, source: {} }]),
+  listEvents: jest.fn(async () => [{ calendarId: "c1", title: "Review", notes: "Private" }]),
+  getCalendarPermissions: jest.fn(),
+  requestCalendarPermissions: jest.fn(),
+}));
+
+const { device } = jest.requireActual("../../calendar/device");
+
+test("it lists event calendars only, and takes no more of an event than the strip shows", async () => {
+  const [from, to] = [new Date("2027-01-05"), new Date("2027-01-08")];
+
+  expect(await device.listCalendars()).toEqual([{ id: "c1", title: "Work", color: null }]);
+  expect(await device.listEvents(["c1"], from, to)).toEqual([
+    { calendarId: "c1", title: "Review" },
+  ]);
+  expect(ExpoCalendar.getCalendars).toHaveBeenCalledWith("event");
+  expect(ExpoCalendar.listEvents).toHaveBeenCalledWith(["c1"], from, to);
+});
+
+test.each([
+  [{ granted: true }, null, "granted"],
+  [{ granted: false, canAskAgain: false }, null, "blocked"],
+  [{ granted: false, canAskAgain: true }, { granted: true }, "granted"],
+  [{ granted: false, canAskAgain: true }, { granted: false }, "denied"],
+])("on iOS, %j then %j is %s", async (before, answer, expected) => {
+  ExpoCalendar.getCalendarPermissions.mockResolvedValue(before);
+  ExpoCalendar.requestCalendarPermissions.mockResolvedValue(answer);
+  expect(await ios.askAccess()).toBe(expected);
+});
+
+test.each([
+  ["granted", "granted"],
+  ["denied", "denied"],
+  ["never_ask_again", "blocked"],
+])("on Android it asks only to read, and %s is %s", async (answer, expected) => {
+  const request = jest.spyOn(PermissionsAndroid, "request").mockResolvedValue(answer);
+  expect(await android.askAccess()).toBe(expected);
+  expect(request).toHaveBeenCalledWith("android.permission.READ_CALENDAR");
+});
