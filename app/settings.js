@@ -1,1 +1,46 @@
-export { default } from "../components/NotFound";
+import ArchivedHabits from "../components/settings/ArchivedHabits";
+import BackupOutcome from "../components/settings/BackupOutcome";
+import BackupRows from "../components/settings/BackupRows";
+import CalendarPicker from "../components/settings/CalendarPicker";
+import ChoiceSetting from "../components/settings/ChoiceSetting";
+import ConfirmRow from "../components/settings/ConfirmRow";
+import RowGroup from "../components/settings/RowGroup";
+import SourceRow from "../components/settings/SourceRow";
+import Page from "../components/ui/Page";
+import { LANGUAGES, WEEK_STARTS } from "../constants/options";
+import { useBackup } from "../hooks/useBackup";
+import { useErase } from "../hooks/useSettings";
+import { useWords } from "../hooks/useWords";
+
+export default function SettingsPage() {
+  const { t } = useWords();
+  const backup = useBackup();
+  const erase = useErase();
+
+  return (
+    <Page
+      title={t("common.settings")}
+      footer={backup.outcome && <BackupOutcome outcome={backup.outcome} onClose={backup.dismiss} />}
+    >
+      <CalendarPicker />
+      <ChoiceSetting name="weekStart" values={WEEK_STARTS} />
+      <ChoiceSetting name="language" values={LANGUAGES} />
+      <ArchivedHabits />
+      <BackupRows backup={backup} />
+      <RowGroup title={t("settings.about")}>
+        <SourceRow />
+      </RowGroup>
+      <RowGroup>
+        <ConfirmRow
+          title={t("settings.erase")}
+          question={{
+            title: t("settings.eraseTitle"),
+            body: t("settings.eraseBody"),
+            action: t("settings.eraseAction"),
+          }}
+          onConfirm={erase}
+        />
+      </RowGroup>
+    </Page>
+  );
+}

@@ -1,16 +1,13 @@
 import { Children } from "react";
 import { View } from "react-native";
 import Txt from "../ui/Txt";
+import GroupTitle from "./GroupTitle";
 
 /** Rows on one card with lines between them, under an optional `title` and over a `footer`. */
 export default function RowGroup({ title, footer, children }) {
   return (
     <View className="gap-2">
-      {title ? (
-        <Txt variant="strong" tone="secondary" role="heading" aria-level={2} className="px-1 pt-2">
-          {title}
-        </Txt>
-      ) : null}
+      {title ? <GroupTitle>{title}</GroupTitle> : null}
       <View className="rounded-card bg-surface">
         {Children.toArray(children).map((row, index) => (
           <View key={row.key}>

@@ -1,0 +1,30 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useCalendarChoice } from "../../hooks/useCalendarChoice";
+import { useWords } from "../../hooks/useWords";
+import { colors } from "../../src/design";
+import Row from "./Row";
+import RowGroup from "./RowGroup";
+import SwitchRow from "./SwitchRow";
+
+export default function CalendarPicker() {
+  const { t } = useWords();
+  const { calendars, connect, setVisible } = useCalendarChoice();
+
+  return (
+    <RowGroup title={t("settings.calendars")} footer={t("settings.calendarsFooter")}>
+      {calendars === null ? (
+        <Row title={t("events.connect")} icon={ChevronRight} onPress={connect} />
+      ) : null}
+      {calendars?.length === 0 ? <Row title={t("settings.noCalendars")} tone="secondary" /> : null}
+      {calendars?.map(({ id, title, color, visible }) => (
+        <SwitchRow
+          key={id}
+          title={title || t("events.untitled")}
+          dot={color || colors.outline}
+          value={visible}
+          onChange={(shown) => setVisible(id, shown)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,20 @@
+import { View } from "react-native";
+import { useSetting } from "../../hooks/useSettings";
+import { useWords } from "../../hooks/useWords";
+import Choice from "../ui/Choice";
+import GroupTitle from "./GroupTitle";
+
+/** A setting with a few fixed values, applied as soon as one is chosen. */
+export default function ChoiceSetting({ name, values }) {
+  const { t } = useWords();
+  const [chosen, choose] = useSetting(name);
+  const title = t(`settings.${name}`);
+  const options = values.map((value) => ({ value, title: t(`settings.${name}s.${value}`) }));
+
+  return (
+    <View className="gap-2">
+      <GroupTitle>{title}</GroupTitle>
+      <Choice label={title} options={options} value={chosen} onChange={choose} />
+    </View>
+  );
+}
