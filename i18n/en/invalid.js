@@ -10,6 +10,7 @@ export default {
     nameBlank: "Enter a name.",
     nameTooLong: `A name can be up to ${limits.MAX_NAME_LENGTH} characters.`,
     notesTooLong: `Notes can be up to ${limits.MAX_NOTES_LENGTH} characters.`,
+    reminderTime: "A reminder needs a time.",
     text: "This must be plain text.",
     time: "This isn’t a real time of day.",
     titleBlank: "Enter a title.",

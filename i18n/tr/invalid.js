@@ -10,6 +10,7 @@ export default {
     nameBlank: "Bir ad girin.",
     nameTooLong: `Ad en çok ${limits.MAX_NAME_LENGTH} karakter olabilir.`,
     notesTooLong: `Notlar en çok ${limits.MAX_NOTES_LENGTH} karakter olabilir.`,
+    reminderTime: "Hatırlatıcı için bir saat gerekir.",
     text: "Bu, düz metin olmalı.",
     time: "Bu geçerli bir saat değil.",
     titleBlank: "Bir başlık girin.",

@@ -1,1 +1,10 @@
-export { default } from "../../../components/NotFound";
+import { useLocalSearchParams } from "expo-router";
+import EditForm from "../../../components/forms/EditForm";
+import NotFound from "../../../components/NotFound";
+import { useHabit } from "../../../hooks/useItem";
+import { useFirstFound } from "../../../hooks/useItemForm";
+
+export default function EditHabitScreen() {
+  const habit = useFirstFound(useHabit(useLocalSearchParams().id));
+  return habit ? <EditForm key={habit.id} kind="habit" item={habit} /> : <NotFound />;
+}

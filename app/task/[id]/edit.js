@@ -1,1 +1,12 @@
-export { default } from "../../../components/NotFound";
+import { useLocalSearchParams } from "expo-router";
+import EditForm from "../../../components/forms/EditForm";
+import NotFound from "../../../components/NotFound";
+import Screen from "../../../components/ui/Screen";
+import { useTask } from "../../../hooks/useItem";
+import { useFirstFound } from "../../../hooks/useItemForm";
+
+export default function EditTaskScreen() {
+  const task = useFirstFound(useTask(useLocalSearchParams().id));
+  if (task === undefined) return <Screen />;
+  return task ? <EditForm key={task.id} kind="task" item={task} /> : <NotFound />;
+}

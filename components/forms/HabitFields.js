@@ -1,0 +1,60 @@
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { MAX_COUNT } from "../../constants/limits";
+import { GOAL_TYPES } from "../../constants/options";
+import { useWords } from "../../hooks/useWords";
+import ChoiceField from "./ChoiceField";
+import ColorField from "./ColorField";
+import CountField from "./CountField";
+import NameField from "./NameField";
+import ReminderField from "./ReminderField";
+import TextField from "./TextField";
+import WeekdaysField from "./WeekdaysField";
+
+export default function HabitFields({ form, autoFocus }) {
+  const { t } = useWords();
+  const { control } = form;
+  const goalType = useWatch({ control, name: "goalType" });
+
+  return (
+    <>
+      <NameField
+        form={form}
+        name="name"
+        label={t("form.name")}
+        placeholder={t("form.nameHint")}
+        autoFocus={autoFocus}
+      />
+      <ColorField control={control} />
+      <ChoiceField
+        control={control}
+        name="goalType"
+        label={t("form.goal")}
+        options={GOAL_TYPES.map((value) => ({ value, title: t(`form.${value}`) }))}
+        deps={["weeklyTarget"]}
+      />
+      {goalType === "weekly" ? (
+        <CountField control={control} name="weeklyTarget" label={t("form.weeklyTarget")} max={7} />
+      ) : null}
+      <WeekdaysField control={control} />
+      <View className="flex-row flex-wrap gap-x-gap gap-y-4">
+        <CountField
+          control={control}
+          name="dailyTarget"
+          label={t("form.dailyTarget")}
+          max={MAX_COUNT}
+          className="grow basis-36"
+        />
+        <TextField
+          control={control}
+          name="unit"
+          label={t("form.unit")}
+          placeholder={t("form.unitHint")}
+          autoCapitalize="none"
+          fieldClassName="grow basis-32"
+        />
+      </View>
+      <ReminderField form={form} />
+    </>
+  );
+}

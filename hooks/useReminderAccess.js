@@ -1,0 +1,18 @@
+import { useStore } from "zustand";
+import { removeHindrance, requestReminders } from "../actions/reminderSetup";
+import { reminderStore } from "../notifications/reminderStore";
+import { scheduler } from "../notifications/scheduler";
+import { hindranceTo } from "../utils/reminderAccess";
+
+/** How a reminder of this kind stands with the system. With no kind, nothing hinders it. */
+export function useReminderAccess(kind) {
+  const access = useStore(reminderStore, (state) => state.access);
+  const hindrance = kind ? hindranceTo(kind, access) : null;
+  return {
+    rings: scheduler.rings,
+    hasAlarms: access?.alarm !== "unavailable",
+    hindrance,
+    request: requestReminders,
+    remedy: () => removeHindrance(hindrance, kind),
+  };
+}

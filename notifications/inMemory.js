@@ -1,0 +1,49 @@
+// The scheduler for the browser and for tests. It keeps a list, and nothing ever rings.
+import { entryId, readEntryId } from "./entryIds";
+
+/** `system` stands for the phone: what it holds, what it allows and how it answers when asked. */
+export function createInMemoryScheduler(system) {
+  const idsWhere = (matches) => [...system.entries.keys()].filter(matches);
+  const hasFired = (id) => readEntryId(id).at <= Date.now();
+  const remove = async (id) => void system.entries.delete(id);
+
+  async function ask(kind) {
+    if (system.access[kind] === "undetermined") system.access[kind] = system.answers[kind];
+  }
+
+  return {
+    rings: system.rings,
+    capacity: 64,
+
+    async schedule(at, kind, text) {
+      const id = entryId(at, kind, text);
+      system.entries.set(id, { id, at, kind, ...text });
+      return id;
+    },
+    cancel: remove,
+    listPending: async () => idsWhere((id) => !hasFired(id)),
+
+    listDelivered: async () => idsWhere((id) => hasFired(id) && !isAlarm(id)),
+    dismiss: remove,
+    async silenceAlarms(subject) {
+      idsWhere((id) => hasFired(id) && isAlarm(id) && id.startsWith(subject)).forEach(remove);
+    },
+
+    readAccess: async () => ({ ...system.access }),
+    askForNotifications: () => ask("notification"),
+    askForAlarms: () => ask("alarm"),
+    async askForExactTiming() {
+      system.access.exact = system.answers.exact;
+    },
+    async openSettings() {},
+
+    onTap(listener) {
+      system.tapListener = listener;
+      return () => (system.tapListener = null);
+    },
+  };
+}
+
+function isAlarm(id) {
+  return readEntryId(id).kind === "alarm";
+}

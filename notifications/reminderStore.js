@@ -1,0 +1,12 @@
+import { createStore } from "zustand/vanilla";
+
+/** What this run of the app has learnt about reminders. None of it is stored. */
+export const reminderStore = createStore(() => ({
+  /** See utils/reminderAccess.js. Null before the first read. */
+  access: null,
+  /** The kinds that the person has just said no to. */
+  refused: [],
+  hasWarned: false,
+  /** The subjects whose alarms were free to ring at the last sync, or null before the first. */
+  openAlarms: null,
+}));

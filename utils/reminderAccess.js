@@ -1,0 +1,17 @@
+// What the system allows. `access` is `{ notification, alarm, exact }`: each kind is "granted",
+// "undetermined" or "denied", an alarm can also be "unavailable", and `exact` is a boolean.
+
+/** The first thing that stands between a reminder of this kind and ringing on time, or null. */
+export function hindranceTo(kind, access) {
+  if (!access) return null;
+  if (access.notification === "denied") return "notificationsDenied";
+  if (access.notification === "undetermined") return "notificationsUnasked";
+  if (kind === "alarm" && access.alarm === "denied") return "alarmsDenied";
+  if (kind === "alarm" && access.alarm === "undetermined") return "alarmsUnasked";
+  return access.exact ? null : "inexact";
+}
+
+/** A reminder that the person refused permission for is saved as disabled. */
+export function isRefused(kind, access) {
+  return ["notificationsDenied", "alarmsDenied"].includes(hindranceTo(kind, access));
+}
