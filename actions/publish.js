@@ -28,23 +28,24 @@ export function publish() {
 async function publishAll() {
   if (!boardStore.getState().data) return;
 
-  // Publishing replaces the iOS widget's timeline, and with it any checks still waiting there.
-  const widgetIsClear = await succeeds(takeInWidgetChecks);
+  // Publishing replaces the iOS widget's timeline, so the checks waiting there come in first.
+  const intake = await attempt(() => takeInWidgetChecks(boardStore.getState().data));
   const { data } = boardStore.getState();
-  await Promise.all([
-    succeeds(() => syncReminders(data)),
-    widgetIsClear && succeeds(() => syncWidgets(data)),
-    succeeds(() => syncWatch(data)),
+  const [widgets] = await Promise.all([
+    attempt(() => syncWidgets(data)),
+    attempt(() => syncReminders(data)),
+    attempt(syncWatch),
   ]);
+  // A check was made on the widget during this run.
+  if (widgets === "tapped" && intake !== "failed") await publishAll();
 }
 
 // One failure stops nothing else, and the next run repairs it.
-async function succeeds(step) {
+async function attempt(step) {
   try {
-    await step();
-    return true;
+    return await step();
   } catch (error) {
     console.warn("Publishing failed", error);
-    return false;
+    return "failed";
   }
 }

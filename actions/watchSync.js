@@ -1,1 +1,2 @@
+// Only iOS has a watch app.
 export async function syncWatch() {}

@@ -1,1 +1,2 @@
+// A browser has no widgets.
 export function registerWidgets() {}

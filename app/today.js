@@ -1,1 +1,7 @@
-export { default } from "../components/NotFound";
+import { useOpenToday } from "../hooks/useOpenToday";
+
+/** The link that a widget opens. It only leads on to today's board. */
+export default function TodayLink() {
+  useOpenToday();
+  return null;
+}

@@ -1,1 +1,5 @@
-export default {};
+export default {
+  watch: {
+    openPhone: "Open Day Board on your iPhone",
+  },
+};

@@ -1,1 +1,5 @@
-export default {};
+export default {
+  watch: {
+    openPhone: "iPhone’unuzda Day Board’u açın",
+  },
+};

@@ -1,0 +1,72 @@
+// Plays WidgetKit: our layouts run in expo-widgets' real runtime, on the stored timelines.
+import "../../widgets/ios";
+import { homeScreen, layouts, stored } from "./homeScreen";
+import { startExtension } from "./iosRuntime";
+
+export const IOS_FAMILIES = {
+  Tiles: ["systemSmall", "systemMedium", "systemLarge"],
+  Agenda: ["systemSmall", "systemMedium", "accessoryRectangular", "accessoryInline"],
+};
+
+/** The widget as it is on screen now: `{ tree, nodes, texts, labels }`. */
+export function viewIos(name, widgetFamily = "systemMedium", environment = {}) {
+  const entry = homeScreen.timelines[name]?.[indexOnScreen(name)];
+  const tree = render(name, entry?.props ?? layouts[name].initialProps, {
+    widgetFamily,
+    ...environment,
+  });
+  const nodes = flatten(tree);
+  return {
+    tree,
+    nodes,
+    texts: nodes.map(({ props }) => props.text).filter(Boolean),
+    labels: nodes.map((node) => modifierOf(node, "accessibilityLabel")?.label).filter(Boolean),
+  };
+}
+
+/** Taps a tile's circle as AppIntent.swift does. Returns false if it has no button on screen. */
+export function tapIos(itemId, widgetFamily = "systemLarge") {
+  const button = viewIos("Tiles", widgetFamily).nodes.find(({ props }) =>
+    props.target?.endsWith(`/${itemId}`),
+  );
+  if (!button) return false;
+
+  const onScreen = homeScreen.timelines.Tiles.slice(indexOnScreen("Tiles"));
+  const [entry] = onScreen;
+  const environment = environmentOf({ widgetFamily, target: button.props.target });
+  const result = extension().press(layouts.Tiles.layout, stored(entry.props), environment);
+  Object.assign(entry.props, stored(result));
+  // The reload that follows draws this entry and those to come.
+  for (const { props } of onScreen) render("Tiles", props, { widgetFamily });
+  return true;
+}
+
+export function modifierOf(node, type) {
+  return node.props.modifiers?.find(({ $type }) => $type === type);
+}
+
+function indexOnScreen(name) {
+  const entries = homeScreen.timelines[name] ?? [];
+  return Math.max(
+    entries.findLastIndex(({ timestamp }) => timestamp <= Date.now()),
+    0,
+  );
+}
+
+function render(name, props, environment) {
+  return extension().render(layouts[name].layout, stored(props), environmentOf(environment));
+}
+
+function environmentOf({ widgetFamily, ...rest }) {
+  const widgetRenderingMode = widgetFamily.startsWith("accessory") ? "vibrant" : "fullColor";
+  return { widgetFamily, widgetRenderingMode, timestamp: Date.now(), ...rest };
+}
+
+function extension() {
+  return (homeScreen.extension ??= startExtension());
+}
+
+function flatten(node) {
+  if (!node?.type) return [];
+  return [node, ...[node.props.children].flat(Infinity).flatMap(flatten)];
+}
