@@ -1,9 +1,8 @@
-import { boardStore } from "../store/boardStore";
 import { listenToWatch } from "../watch/link";
 import { readOutbox } from "../watch/outboxMessage";
 import { takeInChecks } from "./checks";
-import { reloadData } from "./commit";
 import { publish } from "./publish";
+import { todaysData } from "./todaysData";
 import { acknowledge } from "./watchSync.ios";
 
 /** A message from the watch can start the app with no screen. Returns the function that stops it. */
@@ -16,9 +15,9 @@ async function receive(message) {
   if (!checks) return;
 
   try {
-    await reloadData();
+    const { settings } = await todaysData();
     // After Erase they are dropped, and the blank board empties the watch's outbox.
-    if (boardStore.getState().data.settings.firstRunDone) await takeInChecks(checks);
+    if (settings.firstRunDone) await takeInChecks(checks);
   } catch (error) {
     console.warn("Saving the watch's checks failed", error);
     return;

@@ -1,12 +1,11 @@
 import { readEvents } from "../calendar";
 import { getWords } from "../i18n";
 import { scheduleWidgetRedraw } from "../modules/day-board-system";
-import { boardStore } from "../store/boardStore";
 import { dayOf } from "../utils/days";
 import { endOf, eventEnds } from "../widgets/agenda";
 import { drawWidget, placedWidgets } from "../widgets/android";
 import { buildSnapshot } from "../widgets/snapshot";
-import { reloadData } from "./commit";
+import { todaysData } from "./todaysData";
 
 let drawing = Promise.resolve();
 
@@ -23,9 +22,10 @@ async function drawAll() {
   const [tiles, agendas] = await Promise.all(["Tiles", "Agenda"].map(placedWidgets));
   if (tiles.length + agendas.length === 0) return;
 
+  // Data that cannot be read shows as "Open to refresh".
+  const data = await todaysData().catch(() => null);
   const now = Date.now();
-  const date = dayOf(now);
-  const data = await dataFor(date);
+  const date = data?.today ?? dayOf(now);
   const snapshotOf = (options) => buildSnapshot(data, getWords(), { dayCount: 1, now, ...options });
 
   for (const widget of tiles) {
@@ -41,11 +41,4 @@ async function drawAll() {
     nextChange = snapshot.days.flatMap(eventEnds)[0] ?? nextChange;
   }
   scheduleWidgetRedraw(nextChange);
-}
-
-// Null if that day's data cannot be read, which the widgets show as "Open to refresh".
-async function dataFor(date) {
-  if (boardStore.getState().data?.today !== date) await reloadData().catch(() => {});
-  const { data } = boardStore.getState();
-  return data?.today === date ? data : null;
 }

@@ -3,7 +3,7 @@ import { withCount } from "../utils/blanks";
 import { addDays, instantAt } from "../utils/days";
 import { EVENTS_SHOWN } from "./options";
 
-/** `tally` has a count while tiles are open, and otherwise only a caption. */
+/** `tally` counts the open tiles, or says that all are done. */
 export function agendaAt({ labels }, day, instant, limit = EVENTS_SHOWN) {
   const ahead = day.agenda.events.filter(({ endsAt }) => endsAt > instant);
   const events = ahead.slice(0, limit).map(({ endsAt, ...event }) => event);
@@ -30,13 +30,8 @@ export function endOf({ date }) {
 }
 
 function tallyOf({ open, openCaption, total }, labels) {
-  if (open > 0) {
-    return { count: String(open), caption: openCaption, brief: withCount(labels.open, open) };
+  if (open === 0 && total > 0) {
+    return { allDone: true, caption: labels.allDone, brief: labels.allDone };
   }
-  const allDone = total > 0;
-  return {
-    allDone,
-    caption: allDone ? labels.allDone : labels.empty,
-    brief: allDone ? labels.allDone : withCount(labels.open, 0),
-  };
+  return { count: String(open), caption: openCaption, brief: withCount(labels.open, open) };
 }

@@ -73,6 +73,7 @@ function agendaOf(rows, now, words) {
   const events = ordered.slice(0, EVENTS_A_DAY).map((row) => ({
     title: shortText(eventTitle(row, words), TITLE_LENGTH),
     time: eventTime(row, words),
+    start: row.from ? words.time(row.from) : eventTime(row, words),
     color: row.color ?? colors.outline,
     endsAt: row.endsAt,
   }));

@@ -15,6 +15,7 @@ const root = path.join(__dirname, "../..");
 const output = path.join(root, ".cache/widgets-preview");
 
 const FONTS = { 400: "400Regular", 600: "600SemiBold", 700: "700Bold" };
+const SHEET_COLOR = "#3A3A3F";
 const KEPT = {
   "android-tiles-medium-day-en.png": "assets/widget-preview-tiles.png",
   "android-agenda-medium-day-en.png": "assets/widget-preview-agenda.png",
@@ -72,7 +73,7 @@ function htmlOf({ platform, tree, width, height, size, state }) {
   const onLockScreen = size.startsWith("lock");
   const tint = onLockScreen ? "#FFFFFF" : state === "tinted" && "#BFE3FF";
   const shape = { "border-radius": onLockScreen ? 8 : 22 };
-  const ground = tint && (onLockScreen ? "#3A3A3F" : "#16202B");
+  const ground = tint && (onLockScreen ? SHEET_COLOR : "#16202B");
   return box(
     { width, height, overflow: "hidden", background: ground, ...shape },
     iosToHtml(tree, tint),
@@ -82,23 +83,29 @@ function htmlOf({ platform, tree, width, height, size, state }) {
 // Contact sheets: an ordinary day, the other states in brief, and everything.
 function sheetsOf(pictures) {
   const sheets = {
-    day: { width: 900, includes: ({ state }) => state === "day" },
-    states: { width: 1080, includes: ({ state, size }) => state !== "day" && size === "small" },
-    all: { width: 1800, includes: () => true },
+    day: {
+      shape: { height: 428, "flex-direction": "column" },
+      includes: ({ state }) => state === "day",
+    },
+    states: {
+      shape: { width: 1430 },
+      includes: ({ state, size }) => state !== "day" && size === "small",
+    },
+    all: { shape: { width: 1800 }, includes: () => true },
   };
-  return Object.entries(sheets).flatMap(([kind, { width, includes }]) =>
+  return Object.entries(sheets).flatMap(([kind, { shape, includes }]) =>
     ["ios", "android"].flatMap((platform) =>
       ["en", "tr"].map((language) => {
         const shown = pictures
           .filter((one) => one.platform === platform && one.language === language && includes(one))
-          .sort((one, other) => other.height - one.height);
-        return [`${platform}-sheet-${kind}-${language}`, sheet(shown, width)];
+          .sort((one, other) => other.height - one.height || other.width - one.width);
+        return [`${platform}-sheet-${kind}-${language}`, sheet(shown, shape)];
       }),
     ),
   );
 }
 
-function sheet(pictures, width) {
+function sheet(pictures, shape) {
   const caption = { color: "#F5F5F4", font: "11px/22px Inter" };
   const cells = pictures.map((picture) => {
     const label = text(`${picture.name} ${picture.size}, ${picture.state}`, 1, caption);
@@ -110,7 +117,7 @@ function sheet(pictures, width) {
     gap: "8px 16px",
     padding: "12px 20px 20px",
   };
-  return box({ width, background: "#3A3A3F", ...layout }, cells.join(""));
+  return box({ ...shape, background: SHEET_COLOR, ...layout }, cells.join(""));
 }
 
 function styleSheet() {

@@ -5,7 +5,7 @@ const { strokeSvg, symbolSvg } = require("./iosShapes");
 
 const TEXT_SIZES = { subheadline: 15, footnote: 13, caption: 12, caption2: 11 };
 const WEIGHTS = { semibold: 600, bold: 700 };
-const ALIGNMENTS = { leading: "start", firstTextBaseline: "baseline" };
+const ALIGNMENTS = { leading: "start", top: "start", firstTextBaseline: "baseline" };
 const FILL = { width: "100%", height: "100%" };
 
 /** With a `tint`, each colour keeps only its opacity, as on a tinted home screen or the lock screen. */
@@ -71,7 +71,7 @@ function iosToHtml(tree, tint) {
       display: "flex",
       "flex-direction": direction,
       "align-items": ALIGNMENTS[props.alignment] ?? "center",
-      gap: props.spacing,
+      gap: Math.max(props.spacing ?? 0, 0),
     };
     return wrap(greedOf(views), layout, items.join(""));
   }
@@ -79,8 +79,14 @@ function iosToHtml(tree, tint) {
   function modified(inner, modifier) {
     switch (modifier.$type) {
       case "padding": {
-        const { all = 0, horizontal = all, leading = horizontal, bottom = all } = modifier;
-        return wrap(inner, { padding: `${all}px ${horizontal}px ${bottom}px ${leading}px` });
+        const {
+          all = 0,
+          horizontal = all,
+          leading = horizontal,
+          top = all,
+          bottom = all,
+        } = modifier;
+        return wrap(inner, { padding: `${top}px ${horizontal}px ${bottom}px ${leading}px` });
       }
       case "frame":
         return framed(inner, modifier);

@@ -20,6 +20,12 @@ const NAMES = {
   },
 };
 
+const CALENDARS = [
+  { id: "work", title: "Work", color: "#5AA9FF" },
+  { id: "friends", title: "Friends", color: "#5CCB8A" },
+  { id: "travel", title: "Travel", color: "#F28B82" },
+];
+
 /** Each takes the language, and leaves the data and the clock as the widget will find them. */
 export const SCENES = {
   async day(language) {
@@ -98,13 +104,19 @@ export function sampleEvents(language = "en") {
   const times = ["10:00 10:45", "13:00 14:00", "18:30 19:20"].map((span) => span.split(" "));
   return NAMES[language].events.map((title, index) => ({
     title,
+    calendarId: CALENDARS[index].id,
     start: `${TODAY}T${times[index][0]}`,
     end: `${TODAY}T${times[index][1]}`,
   }));
 }
 
+export async function seedSampleCalendars(events = sampleEvents()) {
+  await seedCalendar(events);
+  globalThis.calendarStandIn.calendars = CALENDARS;
+}
+
 async function openWith(language, items, events) {
   await seed({ ...items, settings: { language } });
-  if (events) await seedCalendar(events);
+  if (events) await seedSampleCalendars(events);
   await refresh();
 }

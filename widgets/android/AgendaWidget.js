@@ -55,9 +55,11 @@ function Side({ agenda: { headings, tally, more }, geometry: { scale, sideWidth 
       <Line text={headings.medium} kind="heading" scale={scale} />
       {more !== "" && <Line text={more} {...quiet} />}
       <FlexWidget style={SHARE_OF_COLUMN} />
-      {tally.count && <Line text={tally.count} kind="number" scale={scale} />}
+      {tally.count && (
+        <Line text={tally.count} kind="number" scale={scale} style={{ marginBottom: -6 * scale }} />
+      )}
       {tally.allDone && <SvgWidget svg={tick} style={{ width: 32, height: 32, marginBottom: 6 }} />}
-      <Line text={tally.caption} lines={tally.count ? 1 : 2} {...quiet} />
+      <Line text={tally.caption} {...quiet} />
     </FlexWidget>
   );
 }

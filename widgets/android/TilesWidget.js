@@ -9,16 +9,13 @@ import TileCard from "./TileCard";
 
 export default function TilesWidget({ snapshot, day, geometry }) {
   const { labels } = snapshot;
-  const { columns, withWeek } = geometry;
   const summary = summaryOf(day, labels, geometry);
-  const heading =
-    day.headings[columns === 1 ? "short" : withWeek && columns > 2 ? "long" : "medium"];
-  const message = messageOf(day, labels);
+  const message = messageOf(day, labels, geometry);
 
   return (
     <Surface spoken={[day.headings.long, summary, message?.text]}>
       {geometry.headerHeight > 0 && (
-        <Header title={heading} summary={summary} geometry={geometry} />
+        <Header title={day.headings[geometry.heading]} summary={summary} geometry={geometry} />
       )}
       {message ? (
         <Message {...message} geometry={geometry} />
@@ -49,15 +46,17 @@ function Grid(props) {
   );
 }
 
-function summaryOf({ open, total }, labels, { columns, rows }) {
-  if (open === 0) return total > 0 ? withCount(labels.progress, total) : "";
+function summaryOf({ open, total }, labels, { columns, rows, hasRoomForMore }) {
+  if (total === 0) return "";
+  if (open === 0) return rows > 2 ? labels.allDone : withCount(labels.progress, total);
   const hidden = open - columns * rows;
-  const more = hidden > 0 && columns > 1 ? ` · ${withCount(labels.more, hidden)}` : "";
+  const more = hidden > 0 && hasRoomForMore ? ` · ${withCount(labels.more, hidden)}` : "";
   return withCount(labels.open, open) + more;
 }
 
-function messageOf({ open, total }, labels) {
+// A large widget keeps its finished tiles on show.
+function messageOf({ open, total }, labels, { rows }) {
   if (total === 0) return { svg: gridSvg(THEME.secondary), text: labels.empty };
-  if (open > 0) return null;
+  if (open > 0 || rows > 2) return null;
   return { svg: tickSvg(THEME.secondary, THEME.background), side: 40, text: labels.allDone };
 }

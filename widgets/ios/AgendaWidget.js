@@ -50,7 +50,7 @@ function drawAgenda({ day, theme }, family, parts) {
     ];
     return (
       <VStack
-        spacing={tally.allDone ? 6 : 0}
+        spacing={tally.allDone ? 6 : -3}
         alignment="leading"
         modifiers={spokenAs([tally.count, tally.caption].join(" ").trim())}
       >
@@ -71,7 +71,7 @@ function drawAgenda({ day, theme }, family, parts) {
   }
 
   function medium() {
-    const side = [padding({ horizontal: 2 }), frame({ width: 104, alignment: "leading" })];
+    const side = [padding({ horizontal: 2 }), frame({ width: 108, alignment: "leading" })];
     return (
       <HStack spacing={6}>
         <VStack spacing={2} alignment="leading" modifiers={side}>
@@ -101,7 +101,7 @@ function drawAgenda({ day, theme }, family, parts) {
   }
 
   function lockScreenLine() {
-    const line = [tally.brief, next ? next.time + " " + next.title : message].join(" · ");
+    const line = [tally.brief, next ? next.start + " " + next.title : message].join(" · ");
     return text(line, "subheadline", theme.text, { modifiers: [privacySensitive(!!next)] });
   }
 

@@ -1,12 +1,13 @@
 export function tileParts(props, environment, parts) {
   "widget";
-  const { Button, HStack, Rectangle, Spacer, VStack, ZStack } = globalThis;
+  const { Button, HStack, Rectangle, VStack, ZStack } = globalThis;
   const { accessibilityElement, accessibilityHidden, accessibilityLabel, buttonStyle } = globalThis;
   const { clipShape, contentShape, foregroundStyle, frame, opacity, padding } = globalThis;
   const { rotationEffect, shapes, strikethrough, strokeBorder } = globalThis;
 
   const { day, labels, palettes } = props;
   const RING = 24;
+  const WEEK_HEIGHT = 22;
 
   function box(side, color) {
     const size = frame({ width: side, height: side });
@@ -42,8 +43,9 @@ export function tileParts(props, environment, parts) {
   }
 
   // Only the app can lower a count, so a done circle opens it, like the rest of the widget.
-  function control(tile, palette) {
+  function control(tile, palette, bottom) {
     const area = [
+      padding({ bottom }),
       frame({ width: 44 }),
       frame({ maxHeight: Infinity }),
       contentShape(shapes.rectangle()),
@@ -82,18 +84,20 @@ export function tileParts(props, environment, parts) {
         {state === "done" && box(side, mark)}
         {(state === "partial" || state === "missed") && box(side, shade)}
         {state === "partial" && <Rectangle modifiers={lowerHalf} />}
-        {state === "rest" && box(2.5, mark)}
+        {state === "rest" && circle(3, mark, { lineWidth: 1.5 })}
         {state === "future" && circle(7.5, mark, { lineWidth: 1.25 }, [opacity(0.55)])}
       </ZStack>
     );
   }
 
   function weekRow(tile, palette) {
-    if (!tile.week) return <Spacer modifiers={[frame({ height: 22 })]} />;
     return (
       <HStack
         spacing={0}
-        modifiers={[padding({ horizontal: 6, bottom: 7 }), accessibilityHidden(true)]}
+        modifiers={[
+          padding({ horizontal: 6, bottom: WEEK_HEIGHT - 15 }),
+          accessibilityHidden(true),
+        ]}
       >
         {tile.week.map((state, index) => weekCell(state, index, palette))}
       </HStack>
@@ -106,13 +110,15 @@ export function tileParts(props, environment, parts) {
     const filled = (value) => value.replace("{count}", tile.count).replace("{days}", tile.days);
     const detail = filled(tile[state].detail);
     const struck = tile.isTask && tile.isDone;
+    // A task has no week, and gives that room to its title.
+    const isTall = withWeek && Boolean(tile.isTask);
     const titleStyle = {
       weight: "semibold",
-      lines: detail ? 1 : 2,
+      lines: (detail ? 1 : 2) + (isTall ? 1 : 0),
       modifiers: struck ? [strikethrough({ isActive: true, pattern: "solid" })] : [],
     };
     const words = [
-      padding({ leading: 10 }),
+      padding({ leading: 10, top: isTall ? (detail ? 9 : 16) : 0 }),
       frame({ maxWidth: Infinity, alignment: "leading" }),
       accessibilityElement("ignore"),
       accessibilityLabel(tile.title + ", " + filled(tile[state].spoken)),
@@ -124,14 +130,14 @@ export function tileParts(props, environment, parts) {
 
     return (
       <VStack key={tile.id} spacing={0} modifiers={whole}>
-        <HStack spacing={0}>
+        <HStack spacing={0} alignment={isTall ? "top" : "center"}>
           <VStack spacing={0} alignment="leading" modifiers={words}>
             {parts.text(tile.title, "footnote", palette.title, titleStyle)}
             {detail !== "" && parts.text(detail, "caption", palette.detail)}
           </VStack>
-          {control(tile, palette)}
+          {control(tile, palette, isTall ? WEEK_HEIGHT : 0)}
         </HStack>
-        {withWeek && weekRow(tile, palette)}
+        {withWeek && !isTall && weekRow(tile, palette)}
       </VStack>
     );
   }

@@ -5,11 +5,12 @@ import { THEME } from "../options";
 
 /** One entry a day, because a tap is saved in the entry on screen. */
 export function tilesTimeline(snapshot) {
-  const { days, labels, palettes } = snapshot;
+  const { days, labels, notice, palettes } = snapshot;
   const entries = days.map(({ date, headings, week, open, total, tiles }) =>
     entry(instantAt(date), {
       day: { date, headings, week, open, total, tiles },
       labels,
+      notice,
       palettes: Object.fromEntries(tiles.map(({ palette }) => [palette, palettes[palette]])),
     }),
   );

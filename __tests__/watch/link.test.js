@@ -1,0 +1,233 @@
+import { eraseEverything } from "../../actions/backup";
+import { checkItem } from "../../actions/checks";
+import { deleteItem } from "../../actions/items";
+import { publish } from "../../actions/publish";
+import { refresh } from "../../actions/refresh";
+import { changeSettings } from "../../actions/settings";
+import { registerWatch } from "../../actions/watchEntry.ios";
+import { setClock, TODAY } from "../../test/clock";
+import { aTask } from "../../test/records";
+import { restartApp } from "../../test/restart";
+import { seed } from "../../test/seed";
+import { dumpTables, failNext } from "../../test/sqlite";
+import example from "../../test/watch/board.example.json";
+import { emitFromWatch, link } from "../../test/watch/nativeLink";
+import outboxExample from "../../test/watch/outbox.example.json";
+import { deliver, finishWork, pairWatch } from "../../test/watch/watch";
+import { sampleItems, seedSampleCalendars } from "../../test/widgets/scenes";
+import { storedCompletion, storedCount } from "../../test/widgets/stored";
+
+async function start(items = sampleItems()) {
+  await seed(items);
+  const watch = await pairWatch();
+  await refresh();
+  watch.receive();
+  return watch;
+}
+
+function setCount(itemId, count) {
+  return checkItem({ itemId, date: TODAY, change: { kind: "set", count } });
+}
+
+test("the two example messages are what the phone reads and writes", async () => {
+  const { tasks, habits } = sampleItems();
+  // Publishing before first run forgets the acknowledgements of other tests.
+  await pairWatch();
+  await refresh();
+  await seed({
+    tasks: [{ ...tasks[1], dueDate: "2027-01-08" }],
+    habits: [{ ...habits[0], weekdays: 4 }],
+  });
+  await restartApp();
+  await deliver({ json: JSON.stringify(outboxExample) });
+
+  expect(storedCount("water")).toBe(6);
+  const anyColors = (json) => JSON.parse(json.replace(/"#[0-9a-f]{6}"/gi, '"#RRGGBB"'));
+  expect(anyColors(link.sent.at(-1).json)).toEqual(anyColors(JSON.stringify(example)));
+});
+
+test("it holds three days and no events, then says to open the phone", async () => {
+  await seedSampleCalendars();
+  const watch = await start();
+  expect(link.sent.at(-1).json).not.toContain("Design review");
+  expect(watch.tiles()).toHaveLength(8);
+
+  setClock("2027-01-08T00:00");
+  expect(watch.tiles().find(({ id }) => id === "lease").open.detail).toBe("Overdue");
+  expect(watch.tiles().find(({ id }) => id === "water").count).toBe(0);
+  setClock("2027-01-09T00:00");
+  expect(watch.tiles()).toBeNull();
+  expect(watch.board.notice).toBe("Open Day Board on your iPhone");
+});
+
+test("its text follows the app's language", async () => {
+  const watch = await start();
+  await changeSettings({ language: "tr" });
+  await publish();
+  watch.receive();
+
+  expect(watch.board.days[0].heading).toBe("6 Çarşamba");
+  expect(watch.board.notice).toBe("iPhone’unuzda Day Board’u açın");
+  expect(watch.tiles()[2]).toMatchObject({
+    open: { detail: "Hafta 2/3" },
+    done: { detail: "Hafta 3/3" },
+  });
+});
+
+test("checks made offline at 23:50 land on their own day, with the phone's app closed", async () => {
+  const watch = await start();
+  await restartApp();
+  setClock(`${TODAY}T23:50`);
+  watch.tap("water");
+  watch.tap("lease");
+
+  setClock("2027-01-07T08:00");
+  await watch.sync();
+
+  expect([storedCount("water"), storedCount("water", "2027-01-07")]).toEqual([6, 0]);
+  expect(storedCompletion("lease")).toBe(TODAY);
+  expect(watch.outbox).toEqual([]);
+  expect(watch.tiles().map(({ id }) => id)).not.toContain("lease");
+});
+
+test("a message that came before the app listened is taken in", async () => {
+  await seed(sampleItems());
+  link.missed.push({ json: JSON.stringify(outboxExample) });
+  await pairWatch();
+
+  expect(storedCount("water")).toBe(6);
+});
+
+test("a replay does not undo an uncheck, even after a restart, and is acknowledged again", async () => {
+  const watch = await start();
+  const message = watch.tap("read");
+  await deliver(message, { live: true });
+  expect(storedCount("read")).toBe(1);
+
+  await setCount("read", 0);
+  await restartApp();
+  await deliver(message);
+  watch.receive();
+
+  expect(storedCount("read")).toBe(0);
+  expect(watch.outbox).toEqual([]);
+  expect(watch.tiles().find(({ id }) => id === "read").count).toBe(0);
+});
+
+test("the higher count wins", async () => {
+  const watch = await start();
+  watch.tap("water");
+  watch.tap("piano");
+  await setCount("water", 7);
+  await setCount("piano", 0);
+  await watch.sync();
+
+  expect([storedCount("water"), storedCount("piano")]).toEqual([7, 2]);
+});
+
+test("the acknowledgement is sent only after the write, with a board that includes it", async () => {
+  const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+  const watch = await start();
+  watch.tap("water");
+  const [{ id }] = watch.outbox;
+  const whenAcknowledged = [];
+  link.onSend = ({ json }) => {
+    const { acknowledged, days } = JSON.parse(json);
+    if (acknowledged.includes(id))
+      whenAcknowledged.push([storedCount("water"), days[0].tiles[1].count]);
+  };
+
+  failNext(/INSERT INTO habitLogs/);
+  await deliver(watch.message());
+  await publish();
+  watch.receive();
+  expect(watch.outbox).toHaveLength(1);
+  expect(warn).toHaveBeenCalledTimes(1);
+
+  await watch.sync();
+  expect(whenAcknowledged).toEqual([[6, 6]]);
+  expect(watch.outbox).toEqual([]);
+  warn.mockRestore();
+});
+
+test("a check on a deleted item is acknowledged and ignored", async () => {
+  const watch = await start();
+  watch.tap("water");
+  await deleteItem("water");
+  const { appliedChecks, ...before } = dumpTables();
+  await watch.sync();
+
+  expect(dumpTables()).toMatchObject(before);
+  expect(watch.outbox).toEqual([]);
+});
+
+const [GOOD] = outboxExample.checks;
+const besideGood = (fields) => ({
+  json: JSON.stringify({ checks: [GOOD, { ...GOOD, id: "other", ...fields }] }),
+});
+
+test.each([
+  ["no text", {}],
+  ["nothing", null],
+  ["broken JSON", { json: "{" }],
+  ["no list", { json: '{"checks":"all"}' }],
+  ["no id", besideGood({ id: undefined })],
+  ["a day that does not exist", besideGood({ date: "2027-02-30" })],
+  ["a count as text", besideGood({ count: "6" })],
+  ["a negative count", besideGood({ count: -1 })],
+  ["too high a count", besideGood({ count: 51 })],
+  ["too many checks", { json: JSON.stringify({ checks: Array(101).fill(GOOD) }) }],
+])("a message with %s changes nothing", async (name, message) => {
+  await start();
+  const [before, sent] = [dumpTables(), link.sent.length];
+  await deliver(message);
+
+  expect(dumpTables()).toEqual(before);
+  expect(link.sent).toHaveLength(sent);
+});
+
+test("Erase blanks the watch and drops its waiting checks", async () => {
+  const watch = await start();
+  const message = watch.tap("water");
+  await eraseEverything();
+  await deliver(message);
+  watch.receive();
+
+  expect(watch.board).toMatchObject({ days: [], acknowledged: [] });
+  expect(watch.outbox).toEqual([]);
+  expect(dumpTables().appliedChecks).toEqual([]);
+});
+
+test("nothing is sent until the watch app is installed", async () => {
+  link.installed = false;
+  await seed(sampleItems());
+  await pairWatch();
+  await refresh();
+  expect(link.sent).toEqual([]);
+
+  link.installed = true;
+  emitFromWatch("WatchInstallStatusChanged", { installed: true });
+  await finishWork();
+  expect(link.sent).toHaveLength(1);
+});
+
+test("a build without the watch library launches and publishes", async () => {
+  const warn = jest.spyOn(console, "warn");
+  await seed(sampleItems());
+  registerWatch()();
+  await refresh();
+
+  expect(link.sent).toEqual([]);
+  expect(warn).not.toHaveBeenCalled();
+  warn.mockRestore();
+});
+
+test("a board of thousands of long titles stays a small message", async () => {
+  const title = "日".repeat(120);
+  const id = (index) => String(index).padStart(64, "0");
+  const tasks = Array.from({ length: 2000 }, (_, index) => aTask({ id: id(index), title }));
+  const watch = await start({ tasks });
+
+  expect(watch.board.days[0]).toMatchObject({ hidden: 1980 });
+  expect(Buffer.byteLength(link.sent.at(-1).json)).toBeLessThan(48 * 1024);
+});

@@ -1,0 +1,151 @@
+// These run the layouts in the JavaScript runtime of the real widget extension.
+import { refresh } from "../../actions/refresh";
+import { setClock, TODAY } from "../../test/clock";
+import { aHabit, aTask } from "../../test/records";
+import { seed } from "../../test/seed";
+import { homeScreen, layouts } from "../../test/widgets/homeScreen";
+import { IOS_FAMILIES, modifierOf, tapIos, viewIos } from "../../test/widgets/ios";
+import { buildEmbeddedLayouts, drawableNames, startExtension } from "../../test/widgets/iosRuntime";
+import { SCENES } from "../../test/widgets/scenes";
+
+const WIDGETS = Object.entries(IOS_FAMILIES).flatMap(([name, families]) =>
+  families.map((family) => [name, family]),
+);
+const drawable = drawableNames();
+
+// What every size of each widget says in a state: Tiles, then Agenda.
+const SAYS = {
+  en: {
+    day: ["Renew passport", "Design review"],
+    "nearly-done": ["1 open", "Train home"],
+    "all-done": ["All done", "No more events"],
+    empty: ["Nothing on today", "No events"],
+    "not-connected": ["6 open", "Calendars not connected"],
+    "third-day": ["0/8", "Open to refresh"],
+    "run-out": ["Open to refresh", "Open to refresh"],
+    "never-opened": ["Open Day Board to get started", "Open Day Board to get started"],
+  },
+  tr: {
+    day: ["Gecikti", "Tasarım toplantısı"],
+    "nearly-done": ["1 açık", "Eve dönüş treni"],
+    "all-done": ["Hepsi tamam", "Başka etkinlik yok"],
+    empty: ["Bugün bir şey yok", "Etkinlik yok"],
+    "not-connected": ["6 açık", "Takvimler bağlı değil"],
+    "third-day": ["8 Cum|8 Ocak Cuma", "Yenilemek için açın"],
+    "run-out": ["Yenilemek için açın", "Yenilemek için açın"],
+    "never-opened": ["Başlamak için Day Board’u açın", "Başlamak için Day Board’u açın"],
+  },
+};
+
+describe.each(["en", "tr"])("in %s", (language) => {
+  test.each(Object.keys(SCENES))("every size draws the %s state", async (state) => {
+    await SCENES[state](language);
+
+    for (const [name, family] of WIDGETS) {
+      const { tree, nodes, texts, labels } = viewIos(name, family);
+      const modifiers = nodes.flatMap(({ props }) => props.modifiers ?? []);
+      const words = [...texts, ...labels].join("\n");
+
+      expect(drawable.views).toEqual(expect.arrayContaining(nodes.map(({ type }) => type)));
+      expect(drawable.modifiers).toEqual(
+        expect.arrayContaining(modifiers.map(({ $type }) => $type)),
+      );
+      expect(modifierOf(tree, "containerBackground")).toBeDefined();
+      expect(modifierOf(tree, "widgetURL").url).toBe("dayboard://today");
+      expect(texts.join("\n")).toMatch(new RegExp(SAYS[language][state][name === "Tiles" ? 0 : 1]));
+      expect(words).not.toMatch(/[{}]|undefined|NaN|widgets\./);
+      expect(language === "tr" && /\b(open|more|done|of|events?)\b/i.test(words)).toBe(false);
+    }
+  });
+});
+
+test("the layouts that a build embeds ask to open the app, in the phone's language", () => {
+  Object.assign(layouts, buildEmbeddedLayouts());
+
+  for (const [locale, notice] of [
+    ["tr-TR", "Başlamak için Day Board’u açın"],
+    ["de-DE", "Open Day Board to get started"],
+  ]) {
+    homeScreen.extension = startExtension(locale);
+    for (const [name, family] of WIDGETS) expect(viewIos(name, family).texts).toEqual([notice]);
+  }
+});
+
+test.each([
+  ["systemSmall", ["Wed 6", "6 open"], 2, false],
+  ["systemMedium", ["Wednesday 6", "6 open · +2 more"], 4, false],
+  ["systemLarge", ["Wednesday, 6 January", "6 open"], 8, true],
+])("%s has its share of the tiles, open ones first", async (family, header, shown, hasWeeks) => {
+  await SCENES.day("en");
+  const { nodes, texts, labels } = viewIos("Tiles", family);
+  const order = ["Renew", "Water", "Run", "Send", "Read", "Piano", "Meditate", "Pay"];
+
+  expect(texts.slice(0, 2)).toEqual(header);
+  const tiles = labels.filter((label) => /, (Task|Habit),/.test(label));
+  expect(tiles.map((label) => label.match(/\w+/)[0])).toEqual(order.slice(0, shown));
+  expect(nodes.some(({ props }) => props.children?.length === 7)).toBe(hasWeeks);
+});
+
+test("each tile and each circle has a spoken label", async () => {
+  await SCENES.day("en");
+
+  expect(viewIos("Tiles").labels.slice(0, 6)).toEqual([
+    "Renew passport, Task, Not done, Overdue since Monday, 4 January",
+    "Check off: Renew passport",
+    "Water, Habit, 5 of 8, Not done",
+    "Add one: Water",
+    "Run, Habit, Not done, 2 of 3 this week",
+    "Check off: Run",
+  ]);
+});
+
+test("a press shows at once, and a finished tile makes way for the next", async () => {
+  await SCENES.day("en");
+  tapIos("water");
+  expect(viewIos("Tiles").texts).toContain("6/8");
+
+  tapIos("run");
+  expect(viewIos("Tiles").texts).toEqual(expect.arrayContaining(["5 open · +1 more", "Read"]));
+  expect(viewIos("Tiles").texts).not.toContain("Run");
+  expect(viewIos("Tiles", "systemLarge").texts).toContain("3 of 3");
+});
+
+test("presses stop at the target, and the last one says all done", async () => {
+  await SCENES["nearly-done"]("en");
+
+  expect([1, 2, 3, 4].map(() => tapIos("water"))).toEqual([true, true, true, false]);
+  expect(viewIos("Tiles", "systemSmall").texts).toEqual(["Wed 6", "3 of 3", "All done"]);
+});
+
+test("when tinted, done is a shape and no fill hides the text", async () => {
+  await SCENES.day("en");
+  const { nodes } = viewIos("Tiles", "systemLarge", { widgetRenderingMode: "accented" });
+  const fills = nodes.map((node) => modifierOf(node, "background")?.style.color).filter(Boolean);
+
+  expect(nodes.filter(({ props }) => props.systemName === "checkmark.circle.fill")).toHaveLength(2);
+  expect(fills).toEqual(Array(8).fill(expect.stringMatching(/^#FFFFFF[0-2].$/)));
+});
+
+test("Agenda moves on as each event ends", async () => {
+  await SCENES.day("en");
+  const at = (time) => {
+    setClock(`${TODAY}T${time}`);
+    return viewIos("Agenda", "accessoryInline").texts[0];
+  };
+
+  expect(["10:44", "10:45", "14:00", "19:20"].map(at)).toEqual([
+    "6 open · 10:00 Design review",
+    "6 open · 13:00 Lunch at the market",
+    "6 open · 18:30 Train home",
+    "6 open · No more events",
+  ]);
+});
+
+test("what a person typed is shown as typed", async () => {
+  const [title, name] = ["**{count}** $& ${x} `{days}`", "{count} <b>"];
+  await seed({ tasks: [aTask({ title })], habits: [aHabit({ name, dailyTarget: 2 })] });
+  await refresh();
+
+  expect(viewIos("Tiles").texts).toEqual(expect.arrayContaining([title, name]));
+  expect(viewIos("Tiles").labels).toContain(`${name}, Habit, 0 of 2, Not done`);
+});

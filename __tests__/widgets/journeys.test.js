@@ -1,0 +1,181 @@
+// Whole journeys between the home screen and the real screens, on both platforms.
+import { router } from "expo-router";
+import { act, screen } from "expo-router/testing-library";
+import { PixelRatio } from "react-native";
+import { eraseEverything, restoreBackup } from "../../actions/backup";
+import { selectDay } from "../../actions/board";
+import { refresh } from "../../actions/refresh";
+import { changeSettings } from "../../actions/settings";
+import { openApp, press, setAppState, settle } from "../../test/app";
+import { setClock, TODAY } from "../../test/clock";
+import { aTask } from "../../test/records";
+import { restartApp } from "../../test/restart";
+import { seed } from "../../test/seed";
+import { dumpTables } from "../../test/sqlite";
+import {
+  addAndroid,
+  ANDROID_SIZES,
+  sendAndroid,
+  tapAndroid,
+  viewAndroid,
+} from "../../test/widgets/android";
+import { homeScreen, runWidgetsOn } from "../../test/widgets/homeScreen";
+import { tapIos, viewIos } from "../../test/widgets/ios";
+import { sampleItems, seedSampleCalendars } from "../../test/widgets/scenes";
+import { storedCompletion, storedCount } from "../../test/widgets/stored";
+import { checkBackup } from "../../utils/backup";
+import { addDays } from "../../utils/days";
+
+const PLACE = {
+  async ios() {
+    await refresh();
+    return {
+      tiles: () => viewIos("Tiles", "systemLarge"),
+      agenda: () => viewIos("Agenda"),
+      tap: tapIos,
+      redraw() {},
+    };
+  },
+  async android() {
+    jest.spyOn(PixelRatio, "getFontScale").mockReturnValue(1);
+    const tiles = await addAndroid("Tiles", ANDROID_SIZES.large);
+    const agenda = await addAndroid("Agenda");
+    return {
+      tiles: () => viewAndroid(tiles),
+      agenda: () => viewAndroid(agenda),
+      tap: (id) => tapAndroid(tiles, id),
+      redraw: () => Promise.all([tiles, agenda].map((one) => sendAndroid(one, "WIDGET_UPDATE"))),
+    };
+  },
+};
+
+describe.each(["ios", "android"])("%s", (platform) => {
+  let home;
+
+  beforeEach(async () => {
+    runWidgetsOn(platform);
+    await seed(sampleItems());
+    await seedSampleCalendars();
+    home = await PLACE[platform]();
+    await restartApp();
+  });
+
+  test("checks made with the app closed are there exactly once, and an uncheck stays", async () => {
+    for (const id of ["water", "water", "lease"]) await home.tap(id);
+    await openApp();
+    expect(screen.getByTestId("tile-water")).toHaveTextContent(/7\/8/);
+    expect(screen.getByTestId("check-lease")).toBeChecked();
+
+    await press("check-lease");
+    await settle();
+    await setAppState("background");
+    await setAppState("active");
+
+    expect(screen.getByTestId("check-lease")).not.toBeChecked();
+    expect([storedCount("water"), storedCompletion("lease")]).toEqual([7, null]);
+    expect(home.tiles().labels).toContain("Check off: Send the signed lease to the agency");
+  });
+
+  test("a board left open in the background picks up a check", async () => {
+    await openApp();
+    await setAppState("background");
+    await act(async () => home.tap("read"));
+    await setAppState("active");
+
+    expect(screen.getByTestId("check-read")).toBeChecked();
+  });
+
+  test("a day finished on the widget celebrates at the next opening", async () => {
+    for (const id of ["passport", "water", "water", "water", "run", "lease", "read", "piano"]) {
+      await home.tap(id);
+    }
+    expect(home.tiles().texts).toContain("All done");
+    await openApp();
+
+    expect(screen.getByTestId("all-done")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [1, "Thursday, 7 January", "No events"],
+    [3, "Saturday, 9 January", "Open to refresh"],
+    [10, "Saturday, 16 January", "Open to refresh"],
+  ])("closed for %i days, it never shows an old day", async (days, heading, iosAgenda) => {
+    const later = addDays(TODAY, days);
+    await home.tap("water");
+    setClock(`${later}T00:00`);
+    await home.redraw();
+
+    // Android works each day out afresh. iOS has only what the app left it.
+    const hasRunOut = platform === "ios" && days === 10;
+    const { texts } = home.tiles();
+    expect(texts[0]).toBe(hasRunOut ? "Open to refresh" : heading);
+    expect(texts.filter((text) => text === "Overdue")).toHaveLength(hasRunOut ? 0 : 2);
+    expect(home.agenda().texts).toContain(platform === "ios" ? iosAgenda : "No events");
+
+    await home.tap("water");
+    await openApp();
+    expect([storedCount("water"), storedCount("water", later)]).toEqual([6, hasRunOut ? 0 : 1]);
+    expect(home.tiles().texts[0]).toBe(heading);
+  });
+
+  test("language, week start and calendars reach it", async () => {
+    await openApp();
+    const change = async (settings) => {
+      await act(() => changeSettings(settings));
+      await settle();
+    };
+    const mondayFirst = JSON.stringify(home.tiles().tree);
+
+    await change({ weekStart: "sun" });
+    expect(JSON.stringify(home.tiles().tree)).not.toBe(mondayFirst);
+    await change({ knownCalendarIds: ["work"] });
+    expect(home.agenda().texts).not.toContain("Design review");
+    await change({ language: "tr" });
+    expect(home.tiles().texts.slice(0, 2)).toEqual(["6 Ocak Çarşamba", "6 açık"]);
+  });
+
+  test("a restore replaces what it shows", async () => {
+    const { reminder, ...task } = aTask({ title: "From the backup" });
+    const file = { format: "day-board", version: 1, tasks: [task], habits: [], habitLogs: [] };
+    const steps = checkBackup(JSON.stringify({ ...file, reminders: [], settings: {} }));
+    let step = steps.next();
+    while (!step.done) step = steps.next();
+    await restoreBackup(step.value, () => {});
+
+    expect(home.tiles().texts.slice(1)).toEqual(["1 open", "From the backup"]);
+  });
+
+  test("Erase leaves no tile, event or waiting check", async () => {
+    await home.tap("water");
+    await eraseEverything();
+
+    for (const view of [home.tiles(), home.agenda()]) {
+      expect(view.texts).toEqual(["Open Day Board to get started"]);
+    }
+    expect(JSON.stringify(homeScreen.timelines)).not.toMatch(/water|review|taps/i);
+    expect(Object.values(dumpTables()).flat()).toEqual([]);
+  });
+});
+
+describe("the link that a widget opens", () => {
+  beforeEach(() => seed(sampleItems()));
+
+  test("starts the app on today's board", async () => {
+    await openApp("/today");
+
+    expect(screen.getByTestId("board-date")).toHaveTextContent(/Wednesday/);
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test("leaves another day and another screen", async () => {
+    await openApp();
+    await act(async () => selectDay("2027-01-08"));
+    for (const path of ["/settings", "/today"]) {
+      await act(async () => router.navigate(path));
+      await settle();
+    }
+
+    expect(screen.getByTestId("board-date")).toHaveTextContent(/Wednesday/);
+    expect(router.canGoBack()).toBe(false);
+  });
+});
