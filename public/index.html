@@ -30,6 +30,10 @@
         overflow: hidden;
         clip-path: inset(50%);
       }
+      /* The grid's drag gesture would otherwise stop a swipe on a tile from scrolling. */
+      #tile-grid * {
+        touch-action: pan-y !important;
+      }
     </style>
   </head>
   <body>

@@ -17,7 +17,7 @@ export default function BoardBody() {
       <View style={{ height: stripHeight }}>
         <EventStrip />
       </View>
-      <View className="mt-3 grow px-margin">
+      <View id="tile-grid" className="mt-3 grow px-margin">
         <TileGrid scrollRef={scrollRef} {...grid} />
       </View>
     </Animated.ScrollView>

@@ -64,6 +64,7 @@ export default function BoardHeader({ isPicking, setPicking }) {
             </Tappable>
           )}
           <IconButton
+            testID="settings"
             icon={Settings2}
             label={t("common.settings")}
             onPress={openSettings}

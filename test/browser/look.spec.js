@@ -1,0 +1,116 @@
+const { AxeBuilder } = require("@axe-core/playwright");
+const { expect, test } = require("./fixtures");
+const { startWith } = require("./restore");
+const { showcase, stage } = require("./showcase");
+
+async function openShowcase(page) {
+  const day = showcase("en");
+  await stage(page.context(), day);
+  await startWith(page, day);
+  await page.getByTestId("event").first().waitFor();
+}
+
+async function violations(page) {
+  const { violations: found } = await new AxeBuilder({ page }).analyze();
+  return found.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+function boxesOf(locator) {
+  return locator.evaluateAll((elements) =>
+    elements.map((element) => element.getBoundingClientRect().toJSON()),
+  );
+}
+
+function overlap(one, other) {
+  return (
+    one.left < other.right - 1 &&
+    other.left < one.right - 1 &&
+    one.top < other.bottom - 1 &&
+    other.top < one.bottom - 1
+  );
+}
+
+test("the board, its Undo bar and the day picker have no axe violations", async ({ page }) => {
+  await openShowcase(page);
+  await page.getByTestId("check-water").tap();
+  await page.getByTestId("undo").waitFor();
+  expect(await violations(page)).toEqual([]);
+
+  await page.getByTestId("board-date").tap();
+  expect(await violations(page)).toEqual([]);
+});
+
+test("eight tiles and the events fit above the add button, and every target is 44 points", async ({
+  page,
+}) => {
+  await openShowcase(page);
+  const tiles = await boxesOf(page.getByTestId(/^tile-/));
+  const [add] = await boxesOf(page.getByTestId("add"));
+  // A phone of this size gives 47 points to its status bar and 34 to its home bar.
+  expect(tiles.filter(({ bottom }) => bottom + 47 + 34 <= add.top)).toHaveLength(8);
+
+  const targets = await boxesOf(page.locator("[role=button], [role=checkbox]"));
+  expect(targets.filter(({ width, height }) => Math.min(width, height) < 44)).toEqual([]);
+});
+
+test("turning to landscape gives more columns", async ({ page }) => {
+  await openShowcase(page);
+  await page.setViewportSize({ width: 844, height: 390 });
+  const columns = async () =>
+    new Set((await boxesOf(page.getByTestId(/^tile-/))).map(({ x }) => Math.round(x))).size;
+  await expect.poll(columns).toBe(4);
+});
+
+for (const textSize of ["100%", "200%"]) {
+  test(`at 320 wide and ${textSize} text, nothing in the fullest tiles overlaps`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await startWith(page, {
+      tasks: [
+        {
+          id: "task",
+          title: "W".repeat(120),
+          notes: "Notes",
+          dueDate: "2026-11-20",
+          dueTime: "15:00",
+          reminder: {},
+        },
+      ],
+      habits: [
+        {
+          id: "habit",
+          name: "Long name ".repeat(6),
+          unit: "u".repeat(20),
+          dailyTarget: 50,
+          goalType: "weekly",
+          weeklyTarget: 7,
+          counts: { "2027-01-06": 50 },
+        },
+      ],
+    });
+    await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+    await page.waitForTimeout(1000);
+
+    for (const id of ["task", "habit"]) {
+      const tile = page.getByTestId(`tile-${id}`);
+      const [bounds] = await boxesOf(tile);
+      const [circle] = await boxesOf(tile.getByRole("checkbox").locator("> *"));
+      const parts = [
+        circle,
+        ...(await boxesOf(tile.getByRole("button").locator("[dir=auto], svg"))),
+      ];
+
+      expect(bounds.width > 280).toBe(textSize === "200%");
+      expect(
+        parts.filter(({ right, bottom }) => right > bounds.right || bottom > bounds.bottom),
+      ).toEqual([]);
+      expect(
+        parts.filter((part) => parts.some((other) => other !== part && overlap(part, other))),
+      ).toEqual([]);
+    }
+    await expect(page.getByTestId("tile-habit")).toContainText("50/50");
+    await page.getByTestId("check-habit").tap();
+    await expect(page.getByTestId("tile-habit")).toContainText("49/50");
+  });
+}

@@ -1,0 +1,125 @@
+const { expect, test } = require("./fixtures");
+const { startWith } = require("./restore");
+const { centreOf, drag, slide, tapQuickly, tilesByPosition } = require("./touch");
+
+const FOUR = { tasks: [{ id: "a" }, { id: "b" }], habits: [{ id: "c" }, { id: "d" }] };
+const THIRTY = { habits: Array.from({ length: 30 }, (_, index) => ({ id: `h${index}` })) };
+
+const expectOrder = (page, ids) => expect.poll(() => tilesByPosition(page)).toEqual([...ids]);
+
+test("30 quick taps all count", async ({ page }) => {
+  await startWith(page, { habits: [{ id: "water", dailyTarget: 50 }] });
+  await tapQuickly(page, "check-water", 30);
+  await expect(page.getByTestId("tile-water")).toContainText("30/50");
+
+  await page.reload();
+  await expect(page.getByTestId("tile-water")).toContainText("30/50");
+});
+
+test("overshooting stays at the target, and never hits the next tile", async ({ page }) => {
+  const habits = [{ id: "water", dailyTarget: 8, counts: { "2027-01-06": 5 } }, { id: "read" }];
+  await startWith(page, { habits });
+  await tapQuickly(page, "check-water", 5);
+
+  await expectOrder(page, ["read", "water"]);
+  await expect(page.getByTestId("tile-water")).toContainText("8/8");
+  await expect(page.getByTestId("check-read")).not.toBeChecked();
+});
+
+test("a drag across tasks and habits survives a reload, and opens nothing", async ({ page }) => {
+  await startWith(page, FOUR);
+  await drag(page, await centreOf(page, "tile-d"), await centreOf(page, "tile-a"));
+  await expectOrder(page, "dabc");
+  await expect(page).toHaveURL("/");
+
+  await page.waitForTimeout(300);
+  await page.reload();
+  await expectOrder(page, "dabc");
+});
+
+test("a long press that goes nowhere neither checks nor opens", async ({ page }) => {
+  await startWith(page, FOUR);
+  for (const testId of ["check-a", "tile-b"]) {
+    const spot = await centreOf(page, testId);
+    await drag(page, spot, spot);
+    await page.waitForTimeout(400);
+  }
+  await expect(page).toHaveURL("/");
+  await expect(page.getByTestId("check-a")).not.toBeChecked();
+});
+
+test("an open tile dropped among the done ones returns to the open ones", async ({ page }) => {
+  await startWith(page, {
+    tasks: [{ id: "a" }],
+    habits: [{ id: "b", counts: { "2027-01-06": 1 } }],
+  });
+  await drag(page, await centreOf(page, "tile-a"), await centreOf(page, "tile-b"));
+  await page.waitForTimeout(800);
+  await expectOrder(page, "ab");
+});
+
+test("a drag to the bottom edge scrolls, and carries the tile past the first screen", async ({
+  page,
+}) => {
+  await startWith(page, THIRTY);
+  await page.getByTestId("tile-h29").waitFor();
+  await drag(page, await centreOf(page, "tile-h0"), { x: 100, y: 835 }, 2000);
+  await expect.poll(async () => (await tilesByPosition(page)).indexOf("h0")).toBeGreaterThan(13);
+});
+
+test("a swipe that starts on a tile scrolls, and moves no tile", async ({ page }) => {
+  await startWith(page, THIRTY);
+  await page.getByTestId("tile-h29").waitFor();
+  const from = await centreOf(page, "tile-h6");
+  await slide(page, from, { x: from.x, y: from.y - 300 });
+
+  await expect.poll(async () => (await centreOf(page, "tile-h6")).y).toBeLessThan(from.y - 200);
+  await expectOrder(
+    page,
+    THIRTY.habits.map(({ id }) => id),
+  );
+  await expect(page).toHaveURL("/");
+});
+
+test("swiping down the header opens the day picker", async ({ page }) => {
+  await startWith(page, FOUR);
+  await slide(page, { x: 100, y: 20 }, { x: 100, y: 70 });
+  await page.getByTestId("day-2027-01-05").tap();
+  await expect(page.getByTestId("board-date")).toContainText("Tuesday");
+});
+
+test("the keyboard checks, counts down, moves and opens", async ({ page }) => {
+  await startWith(page, { habits: [{ id: "water", dailyTarget: 8 }, { id: "read" }] });
+  const water = page.getByTestId("tile-water");
+  await water.getByRole("button").focus();
+  for (const key of ["Tab", "Space", "Enter", "Space"]) await page.keyboard.press(key);
+  await expect(water).toContainText("3/8");
+  await expect(page.getByRole("status")).toHaveText("water 3/8");
+
+  for (const key of ["Shift+Tab", "-", "Shift+ArrowRight"]) await page.keyboard.press(key);
+  await expect(water).toContainText("2/8");
+  await expectOrder(page, ["read", "water"]);
+
+  await page.keyboard.press("Enter");
+  await expect(page).toHaveURL("/habit/water");
+});
+
+test("the celebration moves nothing and blocks no tap", async ({ page }) => {
+  await startWith(page, { habits: [{ id: "read" }] });
+  const before = await centreOf(page, "tile-read");
+  await page.getByTestId("check-read").tap();
+  await expect(page.getByTestId("confetti")).toBeVisible();
+  await expect.poll(() => centreOf(page, "tile-read")).toEqual(before);
+
+  await page.touchscreen.tap(before.x, before.y);
+  await expect(page).toHaveURL("/habit/read");
+});
+
+test("with reduced motion there is a banner and no confetti", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await startWith(page, { habits: [{ id: "read" }] });
+  await page.getByTestId("check-read").tap();
+
+  await expect(page.getByTestId("all-done")).toBeVisible();
+  expect(await page.getByTestId("confetti").count()).toBe(0);
+});
