@@ -1,1 +1,6 @@
-export function registerBackgroundRefresh() {}
+import { runInBackground } from "../notifications/backgroundTask";
+import { refresh } from "./refresh";
+
+export function registerBackgroundRefresh() {
+  runInBackground(() => refresh());
+}

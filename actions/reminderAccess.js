@@ -1,16 +1,14 @@
-// Permission for reminders: reading it, asking for it, and saying when it is missing.
-import isEqual from "fast-deep-equal";
+// Permission for reminders: reading it and asking for it.
 import { reminderStore } from "../notifications/reminderStore";
 import { scheduler } from "../notifications/scheduler";
 
 export async function reloadReminderAccess() {
   const access = await scheduler.readAccess();
-  const { access: known, refused } = reminderStore.getState();
   // Android may be willing to ask again after a no, but a no is what the person said.
-  for (const kind of refused) {
+  for (const kind of reminderStore.getState().refused) {
     if (access[kind] === "undetermined") access[kind] = "denied";
   }
-  if (!isEqual(access, known)) reminderStore.setState({ access });
+  reminderStore.setState({ access });
   return access;
 }
 

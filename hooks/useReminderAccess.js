@@ -1,4 +1,5 @@
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { removeHindrance, requestReminders } from "../actions/reminderSetup";
 import { reminderStore } from "../notifications/reminderStore";
 import { scheduler } from "../notifications/scheduler";
@@ -6,7 +7,10 @@ import { hindranceTo } from "../utils/reminderAccess";
 
 /** How a reminder of this kind stands with the system. With no kind, nothing hinders it. */
 export function useReminderAccess(kind) {
-  const access = useStore(reminderStore, (state) => state.access);
+  const access = useStore(
+    reminderStore,
+    useShallow((state) => state.access),
+  );
   const hindrance = kind ? hindranceTo(kind, access) : null;
   return {
     rings: scheduler.rings,

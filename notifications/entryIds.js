@@ -12,7 +12,8 @@ export function subjectOf({ kind, id, date }) {
 
 export function readEntryId(entry) {
   const [aboutKind, id, date, at, kind] = entry.split(":");
-  return { about: { kind: aboutKind, id, date }, at: Number(at), kind };
+  const laterMorning = entry.split("#")[1];
+  return { about: { kind: aboutKind, id, date }, at: Number(laterMorning || at), kind };
 }
 
 // FNV-1a

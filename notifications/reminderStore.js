@@ -6,7 +6,6 @@ export const reminderStore = createStore(() => ({
   access: null,
   /** The kinds that the person has just said no to. */
   refused: [],
-  hasWarned: false,
   /** The subjects whose alarms were free to ring at the last sync, or null before the first. */
   openAlarms: null,
 }));

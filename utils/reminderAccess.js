@@ -15,3 +15,12 @@ export function hindranceTo(kind, access) {
 export function isRefused(kind, access) {
   return ["notificationsDenied", "alarmsDenied"].includes(hindranceTo(kind, access));
 }
+
+/** The most demanding kind that is switched on anywhere: "alarm", "notification" or null. */
+export function kindInUse({ tasks, habits, settings }) {
+  const kinds = [...tasks, ...habits]
+    .filter((item) => item.reminder?.enabled && !item.completedOn && !item.archived)
+    .map((item) => item.reminder.kind);
+  if (kinds.includes("alarm")) return "alarm";
+  return kinds.length > 0 || settings.briefEnabled ? "notification" : null;
+}

@@ -1,21 +1,36 @@
+import { useBoardState } from "../../hooks/useBoardState";
+import { useWords } from "../../hooks/useWords";
+import Txt from "../ui/Txt";
 import { boxClass } from "./Field";
 
 /** The system's picker draws nothing in a browser, which has its own. */
 export default function MomentInput({ field, error, label, mode }) {
   const { ref, name, value, onChange, onBlur } = field;
+  const { fullDate } = useWords();
+  const today = useBoardState(({ data }) => data.today);
+  // The browser writes a date in digits of its own order, so it is spelt out as well.
+  const spelt = mode === "date" && !error && value >= "1000" ? fullDate(value, today) : null;
+
   return (
-    <input
-      ref={ref}
-      type={mode}
-      // Without an upper limit, a browser lets the year run to six digits.
-      max={mode === "date" ? "2999-12-31" : undefined}
-      data-testid={`field-${name}`}
-      aria-label={label}
-      aria-invalid={Boolean(error)}
-      value={value}
-      onChange={(event) => onChange(event.target.value)}
-      onBlur={onBlur}
-      className={`h-12 w-full ${boxClass(error)}`}
-    />
+    <>
+      <input
+        ref={ref}
+        type={mode}
+        // Without an upper limit, a browser lets the year run to six digits.
+        max={mode === "date" ? "2999-12-31" : undefined}
+        data-testid={`field-${name}`}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        onBlur={onBlur}
+        className={`h-12 w-full ${boxClass(error)}`}
+      />
+      {spelt ? (
+        <Txt variant="detail" tone="secondary" className="mt-1.5">
+          {spelt}
+        </Txt>
+      ) : null}
+    </>
   );
 }

@@ -20,7 +20,7 @@ export default {
     hasPassed: "That time has passed, so this reminder won’t ring.",
     phoneOnly: "Reminders ring only in the phone app.",
     noAlarms: "Alarms need a newer system version",
-    alarmAsNotification: "On this device it comes as a notification instead.",
+    alarmAsNotification: "On this device, alarms come as notifications.",
     notificationsDenied: { note: "Allow notifications in Settings", remedy: "Open Settings" },
     notificationsUnasked: {
       note: "Nothing can ring until notifications are allowed.",

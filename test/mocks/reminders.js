@@ -1,1 +1,14 @@
-// Stands in for the device libraries behind reminders.
+// Every test runs on the in-memory scheduler. See test/phone.js for reading and steering it.
+import { resetPhone } from "../phone";
+
+jest.mock("../../notifications/scheduler", () => {
+  const { createInMemoryScheduler } = require("../../notifications/inMemory");
+  return { scheduler: createInMemoryScheduler(require("../phone").phone) };
+});
+jest.mock("../../notifications/backgroundTask", () => ({ runInBackground: jest.fn() }));
+
+beforeEach(() => {
+  const { reminderStore } = require("../../notifications/reminderStore");
+  reminderStore.setState(reminderStore.getInitialState(), true);
+  resetPhone();
+});

@@ -1,0 +1,22 @@
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+import { AppRegistry, Platform } from "react-native";
+
+const PERIODIC_TASK = "day-board-refresh";
+// Started by the system module after the clock or the time zone changes.
+const CLOCK_CHANGE_TASK = "DayBoardRefresh";
+const INTERVAL_MINUTES = 180;
+
+/** Call it while the bundle loads. The system decides when `work` runs, and it may never. */
+export function runInBackground(work) {
+  defineTask(PERIODIC_TASK, async () => {
+    await work();
+    return BackgroundTaskResult.Success;
+  });
+  if (Platform.OS === "android") {
+    AppRegistry.registerHeadlessTask(CLOCK_CHANGE_TASK, () => work);
+  }
+  registerTaskAsync(PERIODIC_TASK, { minimumInterval: INTERVAL_MINUTES }).catch((error) =>
+    console.warn("The background refresh could not be registered", error),
+  );
+}

@@ -1,0 +1,14 @@
+/** Takes a map from reminder id to its pending ids, and writes only the rows that differ. */
+export async function putScheduledIds(db, idsByReminder) {
+  const rows = await db.getAllAsync("SELECT id, scheduledIds FROM reminders");
+  const changed = rows
+    .map(({ id, scheduledIds }) => [id, JSON.stringify(idsByReminder.get(id) ?? []), scheduledIds])
+    .filter(([, wanted, stored]) => wanted !== stored);
+  if (changed.length === 0) return;
+
+  await db.runAsync(
+    `UPDATE reminders SET scheduledIds = changed.value
+     FROM json_each(?) AS changed WHERE reminders.id = changed.key`,
+    [JSON.stringify(Object.fromEntries(changed))],
+  );
+}
