@@ -1,7 +1,7 @@
 // Export, restore and erase. Export and restore reject with a BackupError where the cause is known.
 import { MAX_BACKUP_BYTES } from "../constants/backup";
 import { readBackupParts, replaceRecords } from "../storage/backup";
-import { pickBackupFile, removeFileCopies, writeBackupFile } from "../storage/backupFile";
+import { pickBackupFile, removeLastExport, writeBackupFile } from "../storage/backupFile";
 import { withDatabase } from "../storage/database";
 import { emptyWriteLog, recreateTables, scrubFile } from "../storage/erase";
 import { BackupError, checkBackup } from "../utils/backup";
@@ -16,7 +16,7 @@ export async function exportBackup(onProgress) {
   const parts = await withDatabase((db) => readBackupParts(db, onProgress));
   const file = await writeBackupFile(name, parts);
   if (file.size > MAX_BACKUP_BYTES) {
-    removeFileCopies();
+    removeLastExport();
     throw new BackupError("tooMuchData");
   }
   await file.share();
@@ -32,7 +32,7 @@ export async function chooseBackup(onProgress) {
     onProgress(0);
     return await runWithPauses(checkBackup(decode(await file.readBytes())), onProgress);
   } finally {
-    removeFileCopies();
+    file.release();
   }
 }
 
@@ -46,12 +46,8 @@ export async function restoreBackup(backup, onProgress) {
 
 export async function eraseEverything() {
   if (!(await reportFailure(commit(recreateTables), "settings.eraseFailed"))) return;
-  await reportFailure(removeRemains(), "settings.remainsLeft");
+  await reportFailure(withDatabase(scrubFile).finally(removeLastExport), "settings.remainsLeft");
   await startAfresh();
-}
-
-async function removeRemains() {
-  await withDatabase(scrubFile).finally(removeFileCopies);
 }
 
 function startAfresh() {

@@ -1,6 +1,7 @@
 import ArchivedHabits from "../components/settings/ArchivedHabits";
 import BackupOutcome from "../components/settings/BackupOutcome";
 import BackupRows from "../components/settings/BackupRows";
+import BriefSettings from "../components/settings/BriefSettings";
 import CalendarPicker from "../components/settings/CalendarPicker";
 import ChoiceSetting from "../components/settings/ChoiceSetting";
 import ConfirmRow from "../components/settings/ConfirmRow";
@@ -23,6 +24,7 @@ export default function SettingsPage() {
       footer={backup.outcome && <BackupOutcome outcome={backup.outcome} onClose={backup.dismiss} />}
     >
       <CalendarPicker />
+      <BriefSettings />
       <ChoiceSetting name="weekStart" values={WEEK_STARTS} />
       <ChoiceSetting name="language" values={LANGUAGES} />
       <ArchivedHabits />

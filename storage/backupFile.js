@@ -3,24 +3,29 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-const EXPORTS = "Backups";
-// Where expo-document-picker puts its copy of the chosen file.
-const IMPORTS = "DocumentPicker";
+const FOLDER = "Backups";
 // Mail and storage apps often give a JSON file one of the other two types.
 const TYPES = ["application/json", "text/plain", "application/octet-stream"];
+// iOS hands over a copy of the chosen file, in here. Android hands over the person's own file.
+const PICKER_COPY = /^file:.*\/tmp\/[^/]+-Inbox\//;
 
-/** Resolves to `{ size, readBytes }`, or to null if none was chosen. */
+/** Resolves to `{ size, readBytes, release }`, or to null if none was chosen. */
 export async function pickBackupFile() {
-  const { assets } = await getDocumentAsync({ type: TYPES });
+  const { assets } = await getDocumentAsync({ type: TYPES, copyToCacheDirectory: false });
   if (!assets) return null;
-  const file = new File(assets[0].uri);
-  return { size: file.size, readBytes: () => file.bytes() };
+  const [{ uri }] = assets;
+  const file = new File(uri);
+  return {
+    size: file.size,
+    readBytes: () => file.bytes(),
+    release: () => PICKER_COPY.test(uri) && file.delete(),
+  };
 }
 
 /** Resolves to `{ size, share }`. The file outlives the sheet, as the receiver may read it later. */
 export async function writeBackupFile(name, parts) {
-  removeFolder(EXPORTS);
-  const file = new File(Paths.cache, EXPORTS, name);
+  removeLastExport();
+  const file = new File(Paths.cache, FOLDER, name);
   file.create({ intermediates: true });
   for (const part of parts) await file.write(part, { append: true });
   return {
@@ -29,11 +34,7 @@ export async function writeBackupFile(name, parts) {
   };
 }
 
-export function removeFileCopies() {
-  [EXPORTS, IMPORTS].forEach(removeFolder);
-}
-
-function removeFolder(name) {
-  const folder = new Directory(Paths.cache, name);
+export function removeLastExport() {
+  const folder = new Directory(Paths.cache, FOLDER);
   if (folder.exists) folder.delete();
 }

@@ -9,18 +9,21 @@ export async function pickBackupFile() {
   const { assets } = await getDocumentAsync({ type: TYPE, base64: false });
   if (!assets?.length) return null;
   const [{ file, uri }] = assets;
-  URL.revokeObjectURL(uri);
-  return { size: file.size, readBytes: () => file.arrayBuffer() };
+  return {
+    size: file.size,
+    readBytes: () => file.arrayBuffer(),
+    release: () => URL.revokeObjectURL(uri),
+  };
 }
 
 export async function writeBackupFile(name, parts) {
-  removeFileCopies();
+  removeLastExport();
   const blob = new Blob(parts, { type: TYPE });
   downloadUrl = URL.createObjectURL(blob);
   const link = Object.assign(document.createElement("a"), { href: downloadUrl, download: name });
   return { size: blob.size, share: async () => link.click() };
 }
 
-export function removeFileCopies() {
+export function removeLastExport() {
   URL.revokeObjectURL(downloadUrl);
 }

@@ -1,7 +1,8 @@
 // Turns the text of a backup file into records that are safe to store, or says why it cannot.
 import { BACKUP_FORMAT, BATCH_SIZE } from "../constants/backup";
 import { recordSchemas, settingsSchema } from "./backupSchemas";
-import { dayOf, earlierDay } from "./days";
+import { addDays, dayOf, earlierDay } from "./days";
+import { reviseHabit } from "./goals";
 
 export const RECORD_LISTS = Object.keys(recordSchemas);
 
@@ -20,7 +21,8 @@ export class BackupError extends Error {
 export function* checkBackup(text) {
   const file = parseFile(text);
   const backup = { settings: checkSettings(file.settings ?? {}) };
-  const admit = createAdmission();
+  const habits = new Map();
+  const admit = createAdmission(habits);
   const total = countRecords(file);
   let checked = 0;
 
@@ -33,6 +35,9 @@ export function* checkBackup(text) {
       if (++checked % BATCH_SIZE === 0) yield checked / total;
     }
     backup[list] = records;
+  }
+  for (const { habit, loggedDays } of habits.values()) {
+    habit.pastGoals ??= impliedPastGoals(habit, loggedDays);
   }
   return backup;
 }
@@ -82,12 +87,11 @@ function checkRecord(schema, place) {
 }
 
 // What no record shows alone: repeats, and references to other records.
-function createAdmission() {
+function createAdmission(habits) {
   const reminderIds = new Set();
   const usedReminderIds = new Set();
   // Tasks and habits share one set of ids, since a check names only the id.
   const itemIds = new Set();
-  const habits = new Map();
 
   function admitItem({ id, reminderId }, place) {
     addOnce(itemIds, id, "duplicateId", place);
@@ -111,7 +115,6 @@ function createAdmission() {
     },
     habits(habit, place) {
       admitItem(habit, place);
-      habit.pastGoals ??= [];
       habits.set(habit.id, { habit, loggedDays: new Set() });
       return habit;
     },
@@ -123,6 +126,14 @@ function createAdmission() {
       return log;
     },
   };
+}
+
+// With no date for its pause, an archived habit would count as paused all its life and lose its streaks.
+function impliedPastGoals(habit, loggedDays) {
+  if (!habit.archived || loggedDays.size === 0) return [];
+  const pausedOn = addDays([...loggedDays].sort().at(-1), 1);
+  const active = { ...habit, archived: false, pastGoals: [] };
+  return reviseHabit(active, { archived: true }, pausedOn).pastGoals;
 }
 
 function addOnce(seen, value, reason, place) {

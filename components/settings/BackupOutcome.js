@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 import { useWords } from "../../hooks/useWords";
 import { outcomeText } from "../../i18n/backupText";
 import IconButton from "../ui/IconButton";
@@ -9,15 +9,18 @@ import Txt from "../ui/Txt";
 export default function BackupOutcome({ outcome, onClose }) {
   const words = useWords();
   return (
-    <View className="flex-row items-start rounded-card bg-graphite">
+    <ScrollView
+      className="max-h-64 rounded-card bg-graphite"
+      contentContainerClassName="flex-row items-start"
+    >
       <Txt
         testID={outcome.problem ? "backup-error" : "backup-done"}
         tone={outcome.problem ? "danger" : "primary"}
-        className="flex-1 py-3 pl-4"
+        className="min-w-0 flex-1 py-3 pl-4"
       >
         {outcomeText(outcome, words)}
       </Txt>
       <IconButton icon={X} size={18} label={words.t("common.close")} onPress={onClose} />
-    </View>
+    </ScrollView>
   );
 }

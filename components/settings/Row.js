@@ -10,21 +10,25 @@ import Txt from "../ui/Txt";
 export default function Row({ title, detail, dot, value, icon: Icon, tone, children, ...props }) {
   const Frame = props.onPress ? Tappable : View;
   return (
-    <Frame className="flex-row items-center gap-3 rounded-card px-4 py-3.5" {...props}>
+    <Frame accessible className="flex-row items-center gap-3 rounded-card px-4 py-3.5" {...props}>
       {dot ? <View className="size-3 rounded-full" style={{ backgroundColor: dot }} /> : null}
       <View className="flex-1 gap-0.5">
-        <Txt tone={tone}>{title}</Txt>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Txt tone={tone} className="max-w-full">
+            {title}
+          </Txt>
+          {value ? (
+            <Txt tone="secondary" className="max-w-full">
+              {value}
+            </Txt>
+          ) : null}
+        </View>
         {detail ? (
           <Txt variant="detail" tone="secondary">
             {detail}
           </Txt>
         ) : null}
       </View>
-      {value ? (
-        <Txt tone="secondary" className="max-w-[60%] text-right">
-          {value}
-        </Txt>
-      ) : null}
       {Icon ? <Icon size={20} color={colors[tone] ?? colors.textSecondary} /> : null}
       {children}
     </Frame>

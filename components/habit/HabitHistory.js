@@ -1,0 +1,42 @@
+import { View } from "react-native";
+import { useHabitHistory } from "../../hooks/useHabitHistory";
+import { useWords } from "../../hooks/useWords";
+import { heatmapCells } from "../../utils/heatmap";
+import { streaksOf } from "../../utils/streaks";
+import { vividColor } from "../../utils/tileColors";
+import Button from "../ui/Button";
+import Message from "../ui/Message";
+import HeatmapCard from "./HeatmapCard";
+import StreakCard from "./StreakCard";
+
+/** The streaks and the heatmap. Its children wait with it, so that they are not pushed down later. */
+export default function HabitHistory({ habit, calendar, onCheck, children }) {
+  const { t } = useWords();
+  const { history, failed, retry } = useHabitHistory(habit);
+
+  if (failed) {
+    return (
+      <Message title={t("habitPage.historyFailed")} body={t("habitPage.historyFailedBody")}>
+        <Button title={t("common.retry")} onPress={retry} />
+      </Message>
+    );
+  }
+  if (!history) return null;
+
+  const { current, best } = streaksOf(history, calendar);
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-gap">
+        <StreakCard name="current" streak={current} />
+        <StreakCard name="best" streak={best} />
+      </View>
+      <HeatmapCard
+        cells={heatmapCells(history, calendar)}
+        today={calendar.today}
+        color={vividColor(habit)}
+        onCheck={onCheck}
+      />
+      {children}
+    </>
+  );
+}

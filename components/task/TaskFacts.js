@@ -1,0 +1,38 @@
+import { View } from "react-native";
+import { useWords } from "../../hooks/useWords";
+import { dayText } from "../../i18n/pageText";
+import { reminderSummary } from "../../i18n/reminderText";
+import Row from "../settings/Row";
+import RowGroup from "../settings/RowGroup";
+import Txt from "../ui/Txt";
+
+export default function TaskFacts({ task, today }) {
+  const words = useWords();
+  const { t } = words;
+  const { notes, dueDate, dueTime, completedOn, reminder } = task;
+  const isOverdue = !completedOn && dueDate < today;
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          title={t(isOverdue ? "tile.overdue" : "taskPage.due")}
+          tone={isOverdue ? "overdue" : "primary"}
+          value={dayText(dueDate, today, words)}
+        />
+        {dueTime ? <Row title={t("taskPage.time")} value={words.time(dueTime)} /> : null}
+        <Row title={t("taskPage.reminder")} value={reminderSummary(reminder, words)} />
+        {completedOn ? (
+          <Row title={t("taskPage.completed")} value={dayText(completedOn, today, words)} />
+        ) : null}
+      </RowGroup>
+      {notes ? (
+        <RowGroup title={t("taskPage.notes")}>
+          <View className="px-4 py-3.5">
+            <Txt selectable>{notes}</Txt>
+          </View>
+        </RowGroup>
+      ) : null}
+    </>
+  );
+}
