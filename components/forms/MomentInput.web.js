@@ -24,7 +24,7 @@ export default function MomentInput({ field, error, label, mode }) {
         value={value}
         onChange={(event) => onChange(event.target.value)}
         onBlur={onBlur}
-        className={`h-12 w-full ${boxClass(error)}`}
+        className={`box-border h-12 w-full border-solid ${boxClass(error)}`}
       />
       {spelt ? (
         <Txt variant="detail" tone="secondary" className="mt-1.5">

@@ -1,0 +1,218 @@
+import { AppRegistry, AppState, Platform } from "react-native";
+import { registerBackgroundRefresh } from "../../actions/backgroundRefresh";
+import { checkItem } from "../../actions/checks";
+import { reloadData } from "../../actions/commit";
+import { syncReminders } from "../../actions/reminderSync";
+import { changeSettings } from "../../actions/settings";
+import { scheduler } from "../../notifications/scheduler";
+import { boardStore } from "../../store/boardStore";
+import { setClock, TODAY } from "../../test/clock";
+import { aHabit, aTask } from "../../test/records";
+import {
+  alarmModule,
+  deliverDue,
+  notifications,
+  resetSystem,
+  system,
+} from "../../test/reminderDevice";
+import { seed } from "../../test/seed";
+import { query } from "../../test/sqlite";
+import { daysFrom, instantAt } from "../../utils/days";
+
+jest.unmock("../../notifications/scheduler");
+jest.unmock("../../notifications/backgroundTask");
+jest.mock("expo-notifications", () => require("../../test/reminderDevice").notifications);
+jest.mock("../../modules/day-board-alarm", () => require("../../test/reminderDevice").alarmModule);
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+
+const REMINDER = { kind: "notification", offsetMin: 10, enabled: true };
+const DENTIST = aTask({ title: "Dentist", dueTime: "15:00", reminder: REMINDER });
+const BRIEF = { settings: { briefEnabled: true }, habits: [aHabit()] };
+
+const scheduled = () =>
+  [...system.scheduled.values()].sort((one, other) => one.trigger.date - other.trigger.date);
+const complete = () => checkItem({ itemId: "task", date: TODAY, change: { kind: "add" } });
+
+async function sync() {
+  await reloadData();
+  await syncReminders(boardStore.getState().data);
+}
+
+async function launch(records) {
+  await seed(records);
+  await sync();
+}
+
+beforeEach(resetSystem);
+afterEach(() => {
+  Platform.OS = "ios";
+});
+
+test("a notification is scheduled by date under its own id, and cancelled by it", async () => {
+  await launch({ tasks: [DENTIST] });
+  expect(scheduled()).toEqual([
+    {
+      identifier: (await scheduler.listPending())[0],
+      content: { title: "Dentist", body: "Due at 15:00", sound: true },
+      trigger: { type: "date", date: instantAt(TODAY, "14:50"), channelId: "reminders" },
+    },
+  ]);
+
+  await complete();
+  await sync();
+  expect(scheduled()).toEqual([]);
+});
+
+test("an alarm goes to the alarm module with finished text, and is stopped on completion", async () => {
+  const task = { ...DENTIST, reminder: { ...REMINDER, kind: "alarm" } };
+  await launch({ tasks: [task], settings: { language: "tr" } });
+  expect(scheduled()).toEqual([]);
+  expect([...system.alarms.values()]).toEqual([
+    {
+      id: expect.stringMatching(`^task:task:${TODAY}:`),
+      at: instantAt(TODAY, "14:50"),
+      title: "Dentist",
+      body: "Görev saati: 15:00",
+      url: "dayboard://task/task",
+      stopLabel: "Durdur",
+      channelName: "Alarmlar",
+      ringSeconds: 300,
+    },
+  ]);
+
+  await complete();
+  await sync();
+  expect(system.alarms.size).toBe(0);
+  expect(alarmModule.stopRingingAlarms.mock.calls).toEqual([[`task:task:${TODAY}:`]]);
+});
+
+test("a schedule call that fails stops no other, and is made again by the next run", async () => {
+  const storedIds = () => JSON.parse(query("SELECT * FROM reminders")[0].scheduledIds);
+  notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error("busy"));
+  const habits = [aHabit({ reminder: { ...REMINDER, timeOfDay: "18:00" } })];
+  await expect(launch({ habits })).rejects.toThrow("busy");
+  expect([scheduled().length, storedIds().length]).toEqual([13, 13]);
+
+  await sync();
+  expect([scheduled().length, storedIds().length]).toEqual([14, 14]);
+});
+
+test("one that the system is late with is left to arrive, unless its item is done", async () => {
+  await launch({ tasks: [DENTIST] });
+  setClock(`${TODAY}T14:55`);
+  await sync();
+  expect(scheduled()).toHaveLength(1);
+  expect(await scheduler.listPending()).toEqual([]);
+
+  await complete();
+  await sync();
+  expect(scheduled()).toEqual([]);
+});
+
+describe("the brief", () => {
+  test("is one entry: the counts on its first morning, and generic text on later ones", async () => {
+    await launch(BRIEF);
+
+    expect(await scheduler.listPending()).toHaveLength(1);
+    expect(scheduled().map(({ trigger, content }) => [trigger.date, content.body])).toEqual(
+      daysFrom("2027-01-07", 14).map((day, index) => [
+        instantAt(day, "07:00"),
+        index === 0 ? "1 habit" : "Open to see your day",
+      ]),
+    );
+  });
+
+  test("is rebuilt after mornings have fired, and leaves nothing once off", async () => {
+    await launch(BRIEF);
+    setClock("2027-01-09T09:00");
+    deliverDue();
+    expect(await scheduler.listPending()).toHaveLength(1);
+
+    await sync();
+    expect(scheduled()).toHaveLength(14);
+    expect(scheduled()[0].content.body).toBe("1 habit");
+
+    await changeSettings({ briefEnabled: false });
+    await sync();
+    expect([system.scheduled.size, system.shown.size]).toEqual([0, 0]);
+  });
+
+  test("cut off halfway, is completed by the next run", async () => {
+    const { scheduleNotificationAsync } = notifications;
+    scheduleNotificationAsync
+      .mockImplementationOnce(scheduleNotificationAsync.getMockImplementation())
+      .mockRejectedValueOnce(new Error("busy"));
+    await expect(launch(BRIEF)).rejects.toThrow("busy");
+
+    await sync();
+    expect(scheduled()).toHaveLength(14);
+  });
+});
+
+test.each([
+  [{ status: "granted", granted: true, canAskAgain: true }, "granted"],
+  [{ status: "undetermined", granted: false, canAskAgain: true }, "undetermined"],
+  [{ status: "denied", granted: false, canAskAgain: true }, "undetermined"],
+  [{ status: "denied", granted: false, canAskAgain: false }, "denied"],
+  [{ status: "denied", granted: true, canAskAgain: false }, "denied"],
+])("the permission %j reads as %s", async (permission, notification) => {
+  system.permission = permission;
+
+  expect(await scheduler.readAccess()).toEqual({ notification, alarm: "granted", exact: true });
+});
+
+test("the tap that launched the app is reported once", () => {
+  const listener = jest.fn();
+  system.lastResponse = { notification: { request: { identifier: "tapped" } } };
+  scheduler.onTap(listener)();
+  scheduler.onTap(listener)();
+
+  expect(listener.mock.calls).toEqual([["tapped"]]);
+});
+
+test("Android gets its channels before it is asked for permission", async () => {
+  Platform.OS = "android";
+  await scheduler.askForNotifications();
+
+  const { setNotificationChannelAsync: channels, requestPermissionsAsync: ask } = notifications;
+  expect(channels.mock.calls.map(([id, { name }]) => [id, name])).toEqual([
+    ["reminders", "Reminders"],
+    ["brief", "Morning brief"],
+  ]);
+  expect(ask.mock.invocationCallOrder[0]).toBeGreaterThan(channels.mock.invocationCallOrder[1]);
+});
+
+test("opening the app on Android arms what is listed again, once, in case of a force stop", async () => {
+  await launch({ tasks: [DENTIST] });
+  const [request] = scheduled();
+  Platform.OS = "android";
+  AppState.currentState = "active";
+  await scheduler.listPending();
+  await scheduler.listPending();
+
+  expect(notifications.scheduleNotificationAsync.mock.calls).toEqual([[request], [request]]);
+});
+
+test("both background tasks schedule reminders with no screen", async () => {
+  const { defineTask } = require("expo-task-manager");
+  const { registerTaskAsync } = require("expo-background-task");
+  const registerHeadless = jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation();
+  await seed({ tasks: [DENTIST] });
+  Platform.OS = "android";
+  registerBackgroundRefresh();
+  Platform.OS = "ios";
+
+  const [name, periodicTask] = defineTask.mock.calls[0];
+  expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 180 });
+  expect(await periodicTask()).toBe(1);
+  expect(scheduled()).toHaveLength(1);
+
+  system.scheduled.clear();
+  const [headlessName, provideTask] = registerHeadless.mock.calls[0];
+  await provideTask()();
+  expect([headlessName, scheduled().length]).toEqual(["DayBoardRefresh", 1]);
+});

@@ -1,0 +1,190 @@
+// Runs the real actions and the phone's scheduler, and compares what the system holds with a plan
+// worked out here from the tables alone.
+import fc from "fast-check";
+import { checkItem } from "../../actions/checks";
+import { deleteItem, saveHabit, saveTask, setHabitArchived } from "../../actions/items";
+import { reloadData } from "../../actions/commit";
+import { syncReminders } from "../../actions/reminderSync";
+import { changeSettings } from "../../actions/settings";
+import { REMINDER_KINDS, REMINDER_OFFSETS } from "../../constants/options";
+import { boardStore } from "../../store/boardStore";
+import { HOME_ZONE, setClock, setZone, TODAY } from "../../test/clock";
+import { aHabit } from "../../test/records";
+import {
+  alarmModule,
+  deliverDue,
+  notifications,
+  resetSystem,
+  system,
+} from "../../test/reminderDevice";
+import { restartApp } from "../../test/restart";
+import { seed } from "../../test/seed";
+import { query, resetDatabase } from "../../test/sqlite";
+import { addDays, dayOf, daysFrom, instantAt, weekdayOf } from "../../utils/days";
+
+jest.unmock("../../notifications/scheduler");
+jest.mock("expo-notifications", () => require("../../test/reminderDevice").notifications);
+jest.mock("../../modules/day-board-alarm", () => require("../../test/reminderDevice").alarmModule);
+
+const CAP = 64;
+const ZONES = [HOME_ZONE, "America/Los_Angeles", "Europe/Berlin", "Pacific/Kiritimati"];
+const HABITS = ["h1", "h2", "h3", "h4", "h5"];
+const TASKS = ["t1", "t2"];
+
+const today = () => dayOf(Date.now());
+const oneOf = (values) => fc.constantFrom(...values);
+const between = (min, max) => fc.integer({ min, max });
+const time = oneOf(["00:10", "02:30", "09:00", "18:00", "23:59"]);
+const reminder = fc.option(
+  fc.record({
+    kind: oneOf(REMINDER_KINDS),
+    offsetMin: oneOf(REMINDER_OFFSETS),
+    timeOfDay: time,
+    enabled: oneOf([true, true, false]),
+  }),
+);
+
+const STEPS = {
+  task: {
+    takes: [oneOf(TASKS), oneOf(["A", "B"]), between(-1, 15), time, reminder],
+    run: (id, title, days, dueTime, reminder) =>
+      saveTask(id, { title: id + title, dueDate: addDays(today(), days), dueTime, reminder }),
+  },
+  habit: {
+    takes: [oneOf(HABITS), between(1, 127), between(1, 2), oneOf([null, 1]), reminder],
+    run: (id, weekdays, dailyTarget, weeklyTarget, reminder) =>
+      saveHabit(id, {
+        name: id,
+        color: "sky",
+        goalType: weeklyTarget ? "weekly" : "daily",
+        ...{ weekdays, dailyTarget, weeklyTarget, reminder },
+      }),
+  },
+  check: {
+    takes: [oneOf([...HABITS, ...TASKS]), oneOf(["add", "add", "reopen"])],
+    run: (itemId, kind) => checkItem({ itemId, date: today(), change: { kind } }),
+  },
+  remove: { takes: [oneOf([...HABITS, ...TASKS])], run: deleteItem },
+  archive: { takes: [oneOf(HABITS), fc.boolean()], run: setHabitArchived },
+  brief: {
+    takes: [fc.boolean(), between(0, 23)],
+    run: (briefEnabled, briefHour) => changeSettings({ briefEnabled, briefHour }),
+  },
+  clock: {
+    takes: [fc.oneof(between(-600, 3000), between(0, 90 * 24 * 60))],
+    run: (minutes) => jest.setSystemTime(Date.now() + minutes * 60_000),
+  },
+  zone: { takes: [oneOf(ZONES)], run: setZone },
+};
+const step = fc.oneof(
+  ...Object.entries(STEPS).map(([name, { takes }]) => fc.tuple(fc.constant(name), ...takes)),
+);
+
+test("after any changes, the system holds exactly the plan, within its cap", async () => {
+  const property = fc.asyncProperty(
+    fc.array(step, { minLength: 10, maxLength: 20 }),
+    async (steps) => {
+      await freshInstall();
+      for (const [name, ...values] of steps) {
+        await STEPS[name].run(...values);
+        deliverDue();
+        await sync();
+
+        const held = heldBySystem();
+        expect(held.map(asLine).sort()).toEqual(expectedPlan().map(asLine).sort());
+        expect(held.length).toBeLessThanOrEqual(CAP);
+        expect(held.filter(({ at }) => at <= Date.now())).toEqual([]);
+      }
+
+      jest.clearAllMocks();
+      await sync();
+      expect(notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+      expect(alarmModule.scheduleAlarm).not.toHaveBeenCalled();
+    },
+  );
+  await fc.assert(property, { seed: 20270106, numRuns: 20 });
+});
+
+async function freshInstall() {
+  await restartApp();
+  await resetDatabase();
+  resetSystem();
+  setZone(HOME_ZONE);
+  setClock(`${TODAY}T09:00`);
+  // Five daily habits are already more than the cap.
+  const daily = { kind: "notification", offsetMin: 0, timeOfDay: "18:00", enabled: true };
+  await seed({ habits: HABITS.map((id) => aHabit({ id, reminder: daily })) });
+  await sync();
+}
+
+async function sync() {
+  await reloadData();
+  await syncReminders(boardStore.getState().data);
+}
+
+function asLine({ at, kind, title }) {
+  return `${new Date(at).toISOString()} ${kind} ${title}`;
+}
+
+function heldBySystem() {
+  return [
+    ...[...system.scheduled.values()].map(({ trigger, content }) => ({
+      at: trigger.date,
+      kind: "notification",
+      title: content.title,
+    })),
+    ...[...system.alarms.values()]
+      .filter(({ at }) => at > Date.now())
+      .map(({ at, title }) => ({ at, kind: "alarm", title })),
+  ];
+}
+
+function expectedPlan() {
+  const dates = daysFrom(today(), 14);
+  const enabled = (table) =>
+    query(`SELECT reminders.*, item.* FROM ${table} AS item
+           JOIN reminders ON reminders.id = reminderId WHERE enabled`);
+  const entry = ({ id, kind, offsetMin }, title, date, time) => ({
+    ...{ id, kind, title },
+    at: instantAt(date, time) - offsetMin * 60_000,
+  });
+
+  const items = [
+    ...enabled("tasks")
+      .filter((task) => !task.completedOn && dates.includes(task.dueDate))
+      .map((task) => entry(task, task.title, task.dueDate, task.dueTime)),
+    ...enabled("habits").flatMap((habit) =>
+      dates
+        .filter((date) => isWanted(habit, date))
+        .map((date) => entry(habit, habit.name, date, habit.timeOfDay)),
+    ),
+  ]
+    .filter(({ at }) => at > Date.now())
+    .sort((one, other) => one.at - other.at || one.id.localeCompare(other.id));
+
+  const mornings = expectedMornings();
+  return [...mornings, ...items.slice(0, CAP - mornings.length)];
+}
+
+function isWanted(habit, date) {
+  const goalOn = (day) => JSON.parse(habit.pastGoals).find(({ until }) => until >= day) ?? habit;
+  const done = query("SELECT * FROM habitLogs WHERE habitId = ?", [habit.id])
+    .filter((log) => log.count >= goalOn(log.date).dailyTarget)
+    .map((log) => log.date);
+  const week = daysFrom(addDays(date, 1 - weekdayOf(date)), 7);
+  const goal = goalOn(date);
+
+  if (habit.archived || goal.archived || date < habit.startedOn || done.includes(date))
+    return false;
+  if (goal.goalType === "weekly" && done.some((day) => week.includes(day))) return false;
+  return Boolean(goal.weekdays & (2 ** (weekdayOf(date) - 1)));
+}
+
+function expectedMornings() {
+  const { briefEnabled, briefHour } = boardStore.getState().data.settings;
+  return daysFrom(today(), briefEnabled ? 15 : 0)
+    .map((date) => instantAt(date, `${briefHour}:00`))
+    .filter((at) => at > Date.now())
+    .slice(0, 14)
+    .map((at) => ({ at, kind: "notification", title: "Morning brief" }));
+}

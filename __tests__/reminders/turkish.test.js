@@ -1,0 +1,96 @@
+import { act, screen } from "expo-router/testing-library";
+import { changeSettings } from "../../actions/settings";
+import en from "../../i18n/en";
+import tr from "../../i18n/tr";
+import { openApp, press, pressButton, settle } from "../../test/app";
+import { pick, save, setReminder, type } from "../../test/forms";
+import { pendingReminders, phone } from "../../test/phone";
+import { aHabit, aTask } from "../../test/records";
+import { seed } from "../../test/seed";
+
+const REMINDER = { kind: "notification", offsetMin: 0, timeOfDay: "18:00", enabled: true };
+const RECORDS = {
+  tasks: [aTask({ title: "Kira", dueTime: "15:00", reminder: { ...REMINDER, timeOfDay: null } })],
+  habits: [aHabit({ name: "Su", reminder: REMINDER })],
+};
+
+const stringsIn = (tree) =>
+  typeof tree === "string" ? [tree] : Object.values(tree).flatMap(stringsIn);
+const wordsIn = (texts) =>
+  texts
+    .join(" ")
+    .replace(/{{\w+}}/g, "")
+    .toLowerCase()
+    .match(/\p{L}{2,}/gu);
+
+const TURKISH = new Set(wordsIn(stringsIn(tr)));
+const ENGLISH = wordsIn([...stringsIn(en), "Wednesday January Mon Tue Wed Thu Fri Sat Sun"]);
+
+/** Nothing shown or spoken has an English word in it, or is a key with no translation. */
+function expectTurkish(...expected) {
+  const texts = screen.container
+    .queryAll(() => true)
+    .flatMap(({ props, children }) => [
+      ...children,
+      props.accessibilityLabel,
+      props["aria-label"],
+      props.placeholder,
+    ])
+    .filter((text) => typeof text === "string");
+
+  expect(texts).toEqual(expect.arrayContaining(expected));
+  expect(wordsIn(texts).filter((word) => ENGLISH.includes(word) && !TURKISH.has(word))).toEqual([]);
+  expect(texts.filter((text) => /^\w+\.[a-z]/i.test(text))).toEqual([]);
+}
+
+test("acceptance 10: the new-item forms, their errors and their sheets are in Turkish", async () => {
+  phone.access = { notification: "denied", alarm: "unavailable", exact: true };
+  await seed({ settings: { language: "tr" } });
+  await openApp("/new");
+  await save();
+  expectTurkish("Yeni görev", "Bir başlık girin.", "6 Ocak Çarşamba");
+
+  await press("field-reminder");
+  await press("reminderKind-notification");
+  expectTurkish("Ayarlar’dan bildirimlere izin verin", tr.reminder.noAlarms, tr.reminder.needsTime);
+  await press("reminder-done");
+  await pick("dueTime", "08:00");
+  expectTurkish(tr.reminder.hasPassed);
+
+  await press("kind-habit");
+  await press("goalType-weekly");
+  await type("dailyTarget", "99");
+  await setReminder("notification", { offsetMin: 15 });
+  expectTurkish("Yeni alışkanlık", "Bildirim, saat 09:00 için 15 dakika önce", "Çar");
+});
+
+test.each([
+  ["task", "Görevi düzenle", "“Kira” silinsin mi?"],
+  ["habit", "Alışkanlığı düzenle", "“Su” silinsin mi?"],
+])("acceptance 10: editing and deleting a %s are in Turkish", async (kind, title, question) => {
+  await seed({ ...RECORDS, settings: { language: "tr" } });
+  await openApp(`/${kind}/${kind}/edit`);
+  await press("form-delete");
+  expectTurkish(title, question);
+
+  await pressButton("Vazgeç");
+  await setReminder("off");
+  await pressButton("Geri");
+  expectTurkish("Değişiklikler silinsin mi?");
+});
+
+test("acceptance 10: changing language rewrites what is pending", async () => {
+  await seed({ ...RECORDS, settings: { briefEnabled: true } });
+  await openApp();
+  await act(() => changeSettings({ language: "tr" }));
+  await settle();
+
+  const texts = pendingReminders().map(
+    ({ title, body, laterBody = "" }) => `${title}|${body}|${laterBody}`,
+  );
+  expect([...new Set(texts)]).toEqual([
+    "Kira|Görev saati: 15:00|",
+    "Su|Planlanan saat: 18:00|",
+    "Sabah özeti|1 görev · 1 alışkanlık|Gününüzü görmek için açın",
+  ]);
+});
