@@ -1,4 +1,5 @@
 // What Android's home screen asks of the app, usually with no screen mounted.
+import { rereadTimeZone } from "../modules/day-board-system";
 import { changeForTap } from "../utils/checks";
 import { clickSchema } from "../utils/outsideChecks";
 import { forgetDrawing } from "../widgets/android";
@@ -12,6 +13,7 @@ export async function handleWidgetEvent({ widgetAction, widgetInfo, clickActionD
   forgetDrawing(widgetInfo.widgetId);
   if (widgetAction === "WIDGET_DELETED") return;
 
+  rereadTimeZone();
   const isClick = widgetAction === "WIDGET_CLICK";
   if (isClick) await applyClick(clickActionData);
   // The picture comes first. The process may end with this task, so the rest is awaited too.

@@ -45,3 +45,18 @@ test("each platform gets its own call and skips the other's", async () => {
   expect(android.scheduleWidgetRedraw.mock.calls).toEqual([[1234]]);
   expect(ios.keepOutOfBackup).toHaveBeenCalledTimes(1);
 });
+
+test("before a clock change is reported, Hermes is made to drop every offset it has cached", () => {
+  const HERMES = { periodsKept: 32, periodGapMs: 19 * 86_400_000, lastMs: 2 ** 31 * 1000 };
+  const lookup = jest.spyOn(Date.prototype, "getTimezoneOffset");
+  const addListener = jest.fn();
+  let instants;
+  load({ addListener }).onClockChange(() => (instants = lookup.mock.contexts.map(Number)));
+  addListener.mock.calls[0][1]();
+  lookup.mockRestore();
+
+  const gaps = instants.slice(1).map((instant, index) => instant - instants[index]);
+  expect(instants.length).toBeGreaterThanOrEqual(2 * HERMES.periodsKept);
+  expect(Math.min(...gaps)).toBeGreaterThan(HERMES.periodGapMs);
+  expect(instants.at(-1)).toBeLessThan(HERMES.lastMs);
+});
