@@ -126,6 +126,13 @@ test("the fonts carry their family names, and the alarm's icon exists", () => {
   assert.ok(fs.existsSync(path.join(sources, "main/res/drawable-xxhdpi/notification_icon.png")));
 });
 
+test("shrinking a release build keeps the constructors that WorkManager finds by name", () => {
+  const rules = readText(folder, "android/app/proguard-rules.pro");
+  for (const type of ["room.RoomDatabase", "work.InputMerger", "work.ListenableWorker"]) {
+    assert.ok(rules.includes(`extends androidx.${type} { <init>(`), type);
+  }
+});
+
 // Gradle's merge, reduced to names: everything declared, less what a manifest removes. Libraries
 // that Gradle downloads, such as Firebase, are not here to be read.
 async function mergePermissions(variant) {
