@@ -11,7 +11,10 @@ export const device = {
   async listCalendars() {
     // With no entity type, iOS would demand access to Reminders as well.
     const calendars = await getCalendars(EntityTypes.EVENT);
-    return calendars.map(({ id, title, color }) => ({ id, title, color }));
+    // Android gives no events for a calendar that is hidden in the phone's own calendar app.
+    return calendars
+      .filter(({ isVisible }) => isVisible !== false)
+      .map(({ id, title, color }) => ({ id, title, color }));
   },
 
   async listEvents(calendarIds, from, to) {

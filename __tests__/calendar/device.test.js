@@ -1,7 +1,6 @@
 import * as ExpoCalendar from "expo-calendar";
 import { PermissionsAndroid } from "react-native";
 import * as ios from "../../calendar/access";
-import * as android from "../../calendar/access.android";
 
 jest.mock("expo-calendar", () => ({
   EntityTypes: { EVENT: "event" },
@@ -11,6 +10,7 @@ jest.mock("expo-calendar", () => ({
   requestCalendarPermissions: jest.fn(),
 }));
 
+const android = jest.requireActual("../../calendar/access.android");
 const { device } = jest.requireActual("../../calendar/device");
 
 test("it lists event calendars only, and takes no more of an event than the strip shows", async () => {
@@ -22,6 +22,14 @@ test("it lists event calendars only, and takes no more of an event than the stri
   ]);
   expect(ExpoCalendar.getCalendars).toHaveBeenCalledWith("event");
   expect(ExpoCalendar.listEvents).toHaveBeenCalledWith(["c1"], from, to);
+});
+
+test("a calendar that Android hides is left out, since its switch could show nothing", async () => {
+  ExpoCalendar.getCalendars.mockResolvedValueOnce([
+    { id: "1", isVisible: false },
+    { id: "2", isVisible: true },
+  ]);
+  expect(await device.listCalendars()).toEqual([{ id: "2" }]);
 });
 
 test.each([
