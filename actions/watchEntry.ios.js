@@ -5,7 +5,7 @@ import { publish } from "./publish";
 import { todaysData } from "./todaysData";
 import { acknowledge } from "./watchSync.ios";
 
-/** A message from the watch can start the app with no screen. Returns the function that stops it. */
+/** A message from the watch can wake the app with no screen. Returns the function that stops it. */
 export function registerWatch() {
   return listenToWatch({ onMessage: receive, onInstalled: () => publish() });
 }

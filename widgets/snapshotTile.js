@@ -1,5 +1,5 @@
 import { countText, tileLabel } from "../i18n/tileText";
-import { colors } from "../src/design";
+import { colors, habitColors } from "../src/design";
 import { COUNT, DAYS } from "../utils/blanks";
 import { shortText } from "../utils/shortText";
 import { tileColors } from "../utils/tileColors";
@@ -27,10 +27,11 @@ export function palettesOf(tiles) {
   return Object.fromEntries(tiles.map(({ palette }) => [palette, paletteNamed(palette)]));
 }
 
-function paletteNamed(color) {
+function paletteNamed(name) {
+  const color = name in habitColors ? name : null;
   const open = tileColors({ color, done: false });
   return {
-    open: color === "overdue" ? { ...open, detail: colors.overdue } : open,
+    open: name === "overdue" ? { ...open, detail: colors.overdue } : open,
     done: tileColors({ color, done: true }),
   };
 }

@@ -1,9 +1,13 @@
 const assert = require("node:assert/strict");
+const fs = require("node:fs");
+const path = require("node:path");
 const { test } = require("node:test");
 
+const { findSyntaxFaults, parseFile } = require("./parseSource");
 const { readText, resolveLinking, root } = require("./project");
 
 const TASK = "node_modules/expo-background-task";
+const CALENDAR = "node_modules/expo-calendar/android/src/main/java/expo/modules/calendar/next";
 const WIDGET =
   "node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget";
 
@@ -16,10 +20,43 @@ test("the background task does not wait for a network", () => {
   );
 });
 
-test("the background task is built from its patched source, not from its binary", () => {
+test("every patched Expo package is built from its source, not from a binary", () => {
+  const patched = fs
+    .readdirSync(path.join(root, "patches"))
+    .map((name) => name.split("+")[0])
+    .filter((name) => name.startsWith("expo"));
   for (const platform of ["ios", "android"]) {
-    assert.deepEqual(resolveLinking(root, platform).buildFromSource, ["expo-background-task"]);
+    assert.deepEqual(resolveLinking(root, platform).buildFromSource, patched);
   }
+});
+
+test("an iOS widget button's result is saved in the later entries too", () => {
+  const file = path.join(root, "node_modules/expo-widgets/ios/Widgets/AppIntent.swift");
+  assert.match(
+    readText(file),
+    /where index > entryIndex \{[^]*laterProps\.merging\(newProps\)[^]*\.set\(newTimeline/,
+  );
+  assert.deepEqual(findSyntaxFaults(parseFile(file)), []);
+});
+
+test("Android events are readable in any language, and with a stray semicolon in a rule", () => {
+  assert.match(readText(root, CALENDAR, "utils/CalendarNextUtils.kt"), /val sdf = .*Locale\.US\)/);
+  assert.match(
+    readText(root, CALENDAR, "domain/model/event/RecurrenceRule.kt"),
+    /split\(";"\)\.filter \{ "=" in it \}/,
+  );
+});
+
+test("the watch library's pod does not hide Apple's framework, and follows a change of watch", () => {
+  const { root: library, platforms } = resolveLinking(root, "ios").libraries[
+    "react-native-watch-connectivity"
+  ];
+  assert.equal(path.basename(platforms.ios.podspecPath), "RNWatchConnectivity.podspec");
+  assert.match(readText(platforms.ios.podspecPath), /s\.name += "RNWatchConnectivity"/);
+  assert.match(
+    readText(library, "ios/WatchConnectivity.mm"),
+    /sessionDidDeactivate:.*\n.*\n +\[session activateSession\]/,
+  );
 });
 
 test("a widget image is written and served under a name with a random token", () => {

@@ -7,9 +7,10 @@ export const layouts = {};
 export function resetHomeScreen() {
   Object.assign(homeScreen, {
     platform: "ios",
-    /** iOS: the stored entries by widget name, how often each was replaced, and the JS context. */
+    /** iOS: the stored entries by widget name, and how often each was replaced. */
     timelines: {},
     writes: { Tiles: 0, Agenda: 0 },
+    /** iOS: a test may set one extension to draw with, such as one in another locale. */
     extension: null,
     /** Android: `{ widgetName, widgetId, width, height, tree, draws }` by id. */
     placed: new Map(),

@@ -24,20 +24,17 @@ export function viewIos(name, widgetFamily = "systemMedium", environment = {}) {
   };
 }
 
-/** Taps a tile's circle as AppIntent.swift does. Returns false if it has no button on screen. */
+/** Taps a tile's circle as the patched AppIntent.swift does. False if it has no button on screen. */
 export function tapIos(itemId, widgetFamily = "systemLarge") {
   const button = viewIos("Tiles", widgetFamily).nodes.find(({ props }) =>
     props.target?.endsWith(`/${itemId}`),
   );
   if (!button) return false;
 
-  const onScreen = homeScreen.timelines.Tiles.slice(indexOnScreen("Tiles"));
-  const [entry] = onScreen;
+  const fromNowOn = homeScreen.timelines.Tiles.slice(indexOnScreen("Tiles"));
   const environment = environmentOf({ widgetFamily, target: button.props.target });
-  const result = extension().press(layouts.Tiles.layout, stored(entry.props), environment);
-  Object.assign(entry.props, stored(result));
-  // The reload that follows draws this entry and those to come.
-  for (const { props } of onScreen) render("Tiles", props, { widgetFamily });
+  const result = extension().press(layouts.Tiles.layout, stored(fromNowOn[0].props), environment);
+  for (const { props } of fromNowOn) Object.assign(props, stored(result));
   return true;
 }
 
@@ -62,8 +59,9 @@ function environmentOf({ widgetFamily, ...rest }) {
   return { widgetFamily, widgetRenderingMode, timestamp: Date.now(), ...rest };
 }
 
+// iOS may restart the extension between any two calls, so each gets a new one.
 function extension() {
-  return (homeScreen.extension ??= startExtension());
+  return homeScreen.extension ?? startExtension();
 }
 
 function flatten(node) {

@@ -30,8 +30,11 @@ export async function showTiles(snapshot, mayErase) {
   return true;
 }
 
+// A tap is repeated in each later entry, under a key that starts with its date. See tapParts.
 function checksIn(timeline) {
-  return timeline.flatMap(({ props }) => props.taps ?? []);
+  const merged = Object.assign({}, ...timeline.map(({ props }) => props));
+  const keys = Object.keys(merged).filter((key) => key.startsWith("tap/"));
+  return keys.sort().map((key) => merged[key]);
 }
 
 function withoutStamp({ date, props: { stamp, ...props } }) {

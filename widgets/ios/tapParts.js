@@ -1,21 +1,18 @@
 /**
  * The day as it stands after the taps that the app has not yet taken in. A tap is
- * `{ id, itemId, date, count, isTask, done }`, and an entry keeps the latest for each tile.
+ * `{ id, itemId, date, count, isTask, done }`. The patched library merges it into the props of its
+ * own day and of every later one, so a task done tonight is not overdue tomorrow.
  */
 export function tapParts(props) {
   "widget";
   const { day, stamp } = props;
   if (!day) return {};
 
-  // A tap is saved in its own day's entry only. The extension draws all entries in one context
-  // after a tap, so the context carries it on: a task done tonight is not overdue tomorrow.
-  if (globalThis.dayBoardTaps?.stamp !== stamp) globalThis.dayBoardTaps = { stamp, byDate: {} };
-  const { byDate } = globalThis.dayBoardTaps;
-  const own = props.taps ?? [];
-  byDate[day.date] = own;
-  const earlier = Object.values(byDate)
-    .flat()
-    .filter((tap) => tap.date < day.date);
+  const taps = Object.keys(props)
+    .filter((key) => key.startsWith("tap/"))
+    .map((key) => props[key]);
+  const own = taps.filter((tap) => tap.date === day.date);
+  const earlier = taps.filter((tap) => tap.date < day.date);
 
   function tapped(tile, place) {
     const count = own.find((tap) => tap.itemId === tile.id)?.count ?? tile.count;
@@ -46,7 +43,8 @@ export function tapParts(props) {
       isTask: tile.isTask,
       done: count >= tile.target,
     };
-    return { taps: own.filter(({ itemId }) => itemId !== tile.id).concat(tap) };
+    // A key for each tile and day, so that no merge erases another's tap if the clock goes back.
+    return { [["tap", day.date, tile.id].join("/")]: tap };
   }
 
   const held = day.tiles.map(tapped);

@@ -3,7 +3,6 @@ import { instantAt } from "../../utils/days";
 import { agendaAt, endOf, eventEnds } from "../agenda";
 import { THEME } from "../options";
 
-/** One entry a day, because a tap is saved in the entry on screen. */
 export function tilesTimeline(snapshot) {
   const { days, labels, notice, palettes } = snapshot;
   const entries = days.map(({ date, headings, week, open, total, tiles }) =>
