@@ -16,11 +16,14 @@ export function planEntries(data, { now, words, access, capacity, eventCount }) 
 
   const brief = nextBrief(data.settings, now);
   const room = capacity - (brief ? REMINDER_DAYS : 0);
+  // Translating is the slow part, and an item says the same on every date.
+  const bodies = new Map();
   const entries = upcomingOccurrences(data, now, room).map((occurrence) => {
     const { about, title, at } = occurrence;
     // An alarm that may not ring is better sent as a notification than not at all.
     const kind = access.alarm === "granted" ? occurrence.kind : "notification";
-    return entry(at, kind, { about, title, body: occurrenceBody(occurrence, words) });
+    if (!bodies.has(about.id)) bodies.set(about.id, occurrenceBody(occurrence, words));
+    return entry(at, kind, { about, title, body: bodies.get(about.id) });
   });
   if (!brief) return entries;
 

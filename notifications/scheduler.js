@@ -10,8 +10,8 @@ const RING_SECONDS = 300;
 
 export const scheduler = {
   rings: true,
-  // iOS keeps 64 notifications. Android allows 500 system alarms, of which other parts need a few.
-  capacity: Platform.OS === "ios" ? 64 : 400,
+  // iOS keeps 64 notifications. Android allows 500, but each is armed again at every launch.
+  capacity: Platform.OS === "ios" ? 64 : 200,
 
   async schedule(at, kind, text) {
     const id = entryId(at, kind, text);

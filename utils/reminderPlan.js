@@ -13,8 +13,15 @@ export function fireTime(date, time, offsetMin) {
 /** The soonest `room` occurrences that are still to fire within the rolling window. */
 export function upcomingOccurrences(data, now, room) {
   const dates = daysFrom(dayOf(now), REMINDER_DAYS);
-  return occurrencesOn(data, dates)
-    .filter(({ about, isOpen, at }) => isOpen && at > now && about.date <= dates.at(-1))
+  const isAhead = ({ about, isOpen, at }) => isOpen && at > now && about.date <= dates.at(-1);
+  const habits = [];
+  for (const date of dates) {
+    // An offset can reach back into the day before, so a full list still takes one more day.
+    const wasFull = habits.length >= room;
+    habits.push(...habitOccurrencesOn(data, date).filter(isAhead));
+    if (wasFull) break;
+  }
+  return [...taskOccurrences(data).filter(isAhead), ...habits]
     .sort((one, other) => one.at - other.at || (one.about.id < other.about.id ? -1 : 1))
     .slice(0, room);
 }
@@ -23,17 +30,8 @@ export function upcomingOccurrences(data, now, room) {
  * `{ about, title, time, kind, at, isOpen }` for each enabled reminder: a habit's on each of the
  * dates, and a task's on its own. `isOpen` is whether there is still something to do.
  */
-export function occurrencesOn({ tasks, habits, settings }, dates) {
-  const days = dates.map((date) => {
-    const week = weekOf(date, settings.weekStart);
-    return { week, day: week.find((day) => day.date === date) };
-  });
-  return [
-    ...tasks.filter((task) => task.reminder?.enabled && task.dueTime).map(taskOccurrence),
-    ...habits
-      .filter(({ reminder, archived }) => reminder?.enabled && reminder.timeOfDay && !archived)
-      .flatMap((habit) => days.map(({ day, week }) => habitOccurrence(habit, day, week))),
-  ];
+export function occurrencesOn(data, dates) {
+  return [...taskOccurrences(data), ...dates.flatMap((date) => habitOccurrencesOn(data, date))];
 }
 
 /** `{ date, time, at }` of the next morning brief, or null when it is off. */
@@ -54,6 +52,18 @@ export function openCountsOn(data, date) {
   const open = tilesOn({ ...data, today: date }, date).filter((tile) => !tile.done);
   const tasks = open.filter((tile) => tile.kind === "task").length;
   return { tasks, habits: open.length - tasks };
+}
+
+function taskOccurrences({ tasks }) {
+  return tasks.filter((task) => task.reminder?.enabled && task.dueTime).map(taskOccurrence);
+}
+
+function habitOccurrencesOn({ habits, settings }, date) {
+  const week = weekOf(date, settings.weekStart);
+  const day = week.find((weekDay) => weekDay.date === date);
+  return habits
+    .filter(({ reminder, archived }) => reminder?.enabled && reminder.timeOfDay && !archived)
+    .map((habit) => habitOccurrence(habit, day, week));
 }
 
 function taskOccurrence({ id, title, dueDate, dueTime, completedOn, reminder }) {

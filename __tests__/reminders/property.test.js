@@ -1,6 +1,6 @@
 // Runs the real actions and the phone's scheduler, and compares what the system holds with a plan
 // worked out here from the tables alone.
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { checkItem } from "../../actions/checks";
 import { deleteItem, saveHabit, saveTask, setHabitArchived } from "../../actions/items";
 import { reloadData } from "../../actions/commit";

@@ -12,7 +12,7 @@ export default function ChoiceField({ control, name, label, options, deps, onCho
   }
 
   return (
-    <Field label={label}>
+    <Field label={label} testID={`field-${name}`}>
       <Choice
         label={label}
         options={options.map((option) => ({ testID: `${name}-${option.value}`, ...option }))}

@@ -12,7 +12,7 @@ export default function ColorField({ control }) {
   const { field } = useController({ control, name: "color" });
 
   return (
-    <Field label={t("form.color")}>
+    <Field label={t("form.color")} testID="field-color">
       <View role="radiogroup" aria-label={t("form.color")} className="-m-1 flex-row flex-wrap">
         {Object.entries(habitColors).map(([name, { tile, accent }]) => {
           const chosen = name === field.value;

@@ -4,10 +4,10 @@ import { useWords } from "../../hooks/useWords";
 import Txt from "../ui/Txt";
 
 /** A label, the control, and its error beneath. */
-export default function Field({ label, error, className, children }) {
+export default function Field({ label, error, className, testID, children }) {
   const { t } = useWords();
   return (
-    <View className={clsx("gap-1.5", className)}>
+    <View testID={testID} className={clsx("gap-1.5", className)}>
       <Txt variant="detail" tone="secondary">
         {label}
       </Txt>

@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useBoardState } from "../../hooks/useBoardState";
@@ -21,7 +20,7 @@ export default function WeekdaysField({ control }) {
   const label = words.t("form.weekdays");
 
   return (
-    <Field label={label} error={fieldState.error}>
+    <Field label={label} error={fieldState.error} testID="field-weekdays">
       {/* On the narrowest phones, seven thumb-sized days need the margins too. */}
       <View role="group" aria-label={label} className="-mx-0.5 flex-row max-[339px]:-mx-2.5">
         {weekOf(today, settings.weekStart).map(({ date, weekday }) => {
@@ -48,7 +47,7 @@ export default function WeekdaysField({ control }) {
                   tone={active ? "primary" : "done"}
                   numberOfLines={1}
                   adjustsFontSizeToFit
-                  className={clsx(!active && "line-through")}
+                  className={!active && "line-through"}
                 >
                   {words.weekday(date, "short")}
                 </Txt>
