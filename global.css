@@ -1,3 +1,2 @@
-@tailwind base;
-@tailwind components;
+/* No base layer: its variables on every element slow each restyle, and nothing here uses them. */
 @tailwind utilities;

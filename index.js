@@ -1,5 +1,5 @@
 // The system can start the app with no screen, so whatever it may call is registered here.
-import "expo-router/entry";
+import "./launch";
 import { registerBackgroundRefresh } from "./actions/backgroundRefresh";
 import { registerWatch } from "./actions/watchEntry";
 import { registerWidgets } from "./actions/widgetEntry";

@@ -32,7 +32,7 @@ export function startApp() {
     () => appState.remove(),
     () => stopClock(),
   ];
-  refresh();
+  refresh({ atLaunch: true });
   return () => stops.forEach((stop) => stop());
 }
 

@@ -25,11 +25,15 @@ export function publish() {
   return running;
 }
 
+export function takeInWaitingChecks() {
+  return attempt(() => takeInWidgetChecks(boardStore.getState().data));
+}
+
 async function publishAll() {
   if (!boardStore.getState().data) return;
 
   // Publishing replaces the iOS widget's timeline, so the checks waiting there come in first.
-  const intake = await attempt(() => takeInWidgetChecks(boardStore.getState().data));
+  const intake = await takeInWaitingChecks();
   const { data } = boardStore.getState();
   const [widgets] = await Promise.all([
     attempt(() => syncWidgets(data)),

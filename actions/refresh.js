@@ -2,18 +2,21 @@ import { claimDatabase } from "../storage/connection";
 import { NewerDatabaseError } from "../storage/database";
 import { boardStore } from "../store/boardStore";
 import { reloadData } from "./commit";
-import { publish } from "./publish";
+import { publish, publishSoon, takeInWaitingChecks } from "./publish";
 
 /**
  * The one routine for launch, foreground, midnight, a zone change and the background refresh.
- * It needs no screen. Publishing takes in the checks that are waiting.
+ * It needs no screen. At launch, publishing waits so that the board is drawn first.
  */
-export async function refresh() {
-  if (await loadBoard()) await publish();
+export async function refresh({ atLaunch = false } = {}) {
+  if (!(await loadBoard())) return;
+  if (!atLaunch) return publish();
+  await takeInWaitingChecks();
+  publishSoon();
 }
 
 /** Resolves to whether the data could be read. If not, the store says why. */
-export async function loadBoard() {
+async function loadBoard() {
   try {
     await claimDatabase(() => boardStore.setState({ obstacle: "waiting" }));
     await reloadData();

@@ -8,24 +8,28 @@ import Routes from "../components/Routes";
 import SheetHost from "../components/ui/SheetHost";
 import { useDocument } from "../hooks/useDocument";
 import { useLaunch } from "../hooks/useLaunch";
+import { useLatestWords, WordsContext } from "../hooks/useWords";
 
 // The splash stays until the board can be drawn whole.
 preventAutoHideAsync();
 
 export default function RootLayout() {
   const { ready, firstRunDone, obstacle, retry } = useLaunch();
-  useDocument();
+  const words = useLatestWords();
+  useDocument(words.language);
 
   if (obstacle) return <Obstacle reason={obstacle} onRetry={retry} />;
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
-      <StatusBar style="light" />
-      <SheetHost>
-        <Routes firstRunDone={firstRunDone} />
-      </SheetHost>
-      <FailureNotice />
-    </GestureHandlerRootView>
+    <WordsContext value={words}>
+      <GestureHandlerRootView>
+        <StatusBar style="light" />
+        <SheetHost>
+          <Routes firstRunDone={firstRunDone} />
+        </SheetHost>
+        <FailureNotice />
+      </GestureHandlerRootView>
+    </WordsContext>
   );
 }
 

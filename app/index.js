@@ -14,12 +14,17 @@ export default function BoardScreen() {
     <Screen>
       <BoardHeader isPicking={isPicking} setPicking={setPicking} />
       <View className="flex-1">
-        <View className="flex-1" aria-hidden={isPicking} inert={isPicking} collapsable={false}>
+        {isPicking ? <DayPicker onClose={() => setPicking(false)} /> : null}
+        <View
+          className="flex-1"
+          accessibilityElementsHidden={isPicking}
+          importantForAccessibility={isPicking ? "no-hide-descendants" : "auto"}
+          collapsable={false}
+        >
           <BoardBody />
           <BoardFooter />
         </View>
         <Celebration />
-        {isPicking ? <DayPicker onClose={() => setPicking(false)} /> : null}
       </View>
     </Screen>
   );

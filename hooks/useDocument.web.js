@@ -1,12 +1,9 @@
 import { loadAsync as loadFonts } from "expo-font";
 import { useEffect } from "react";
 import { fonts } from "../src/design";
-import { useWords } from "./useWords";
 
 /** Gives the page its fonts and its language. */
-export function useDocument() {
-  const { language } = useWords();
-
+export function useDocument(language) {
   useEffect(() => {
     loadFonts({
       [fonts.regular]: require("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"),

@@ -15,5 +15,5 @@ export function useLaunch() {
     if (hasSomethingToShow) hideSplash();
   }, [hasSomethingToShow]);
 
-  return { ready, firstRunDone, obstacle, retry: refresh };
+  return { ready, firstRunDone, obstacle, retry: () => refresh() };
 }

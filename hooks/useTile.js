@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { checkTile, moveTileBy } from "../actions/board";
 import { checkedText } from "../i18n/tileText";
 import { announce, checkHaptic } from "./feedback";
@@ -5,9 +6,14 @@ import { openItem } from "./navigation";
 import { useBoardState } from "./useBoardState";
 
 /** Follows one tile, so that a check on another never draws it again. */
-export function useTile(id, words) {
+export function useTile(id, isBelowFold) {
   const tile = useBoardState(({ tiles }) => tiles.get(id));
+  // On a change of day, the tiles in view are drawn first and the rest catch up.
+  const lagging = useDeferredValue(isBelowFold ? tile : null);
+  return tile && lagging && lagging.date !== tile.date ? lagging : tile;
+}
 
+export function useTileActions(tile, words) {
   async function check(change) {
     const outcome = await checkTile(tile, change);
     if (!outcome) return;
@@ -16,12 +22,11 @@ export function useTile(id, words) {
   }
 
   async function move(step) {
-    const position = await moveTileBy(id, step);
+    const position = await moveTileBy(tile.id, step);
     if (position) announce(words.t("tile.moved", { title: tile.title, position }));
   }
 
   return {
-    tile,
     open: () => openItem(tile),
     check: () => check(),
     removeOne: () => check({ kind: "remove" }),

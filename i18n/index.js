@@ -32,6 +32,17 @@ export function applyLanguage(setting) {
   const locale = [language, device.monthFirst, device.hour12].join();
   if (words?.locale === locale) return;
 
-  words = { locale, language, t: i18n.getFixedT(language), ...createFormats(language, device) };
+  words = { locale, language, t: translator(language), ...createFormats(language, device) };
   i18n.changeLanguage(language);
+}
+
+// Every tile asks for the same few plain strings, and i18next would work each one out again.
+function translator(language) {
+  const translate = i18n.getFixedT(language);
+  const plain = new Map();
+  return function t(key, values) {
+    if (values) return translate(key, values);
+    if (!plain.has(key)) plain.set(key, translate(key));
+    return plain.get(key);
+  };
 }

@@ -9,7 +9,8 @@ export async function openConnection(name) {
   await claimDatabase();
   const db = await openDatabaseAsync(name);
   // The browser's SQLite has no shared memory, so write-ahead logging needs the file to itself.
-  await db.execAsync("PRAGMA locking_mode = EXCLUSIVE");
+  // A commit then survives the page closing without waiting for the disk, as IndexedDB's do.
+  await db.execAsync("PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = NORMAL");
   return db;
 }
 

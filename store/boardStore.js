@@ -50,7 +50,7 @@ function layOut(changes) {
     const ids = shown.map((tile) => tile.id);
     return {
       ...changes,
-      tiles: new Map(shown.map((tile) => [tile.id, reuse(previous.tiles.get(tile.id), tile)])),
+      tiles: new Map(shown.map((tile) => [tile.id, reuseTile(previous.tiles.get(tile.id), tile)])),
       order: reuse(previous.order, ids),
     };
   });
@@ -62,6 +62,10 @@ function inHeldOrder(tiles, held) {
   const placed = new Map(held.map((tile) => [tile.id, { ...tile, done: !tile.done }]));
   for (const tile of tiles) placed.set(tile.id, tile);
   return [...placed.values()];
+}
+
+function reuseTile(previous, tile) {
+  return reuse(previous, tile.week ? { ...tile, week: reuse(previous?.week, tile.week) } : tile);
 }
 
 function reuse(previous, next) {

@@ -3,8 +3,25 @@ import { colors, habitColors } from "../src/design";
 // Done tiles recede, yet their marks keep a contrast of 3.
 const DONE_MARK_STRENGTH = 0.76;
 
+// Made once, so that a palette's identity says whether it changed.
+const palettes = new Map(
+  [null, ...Object.keys(habitColors)].map((color) => [
+    color,
+    { open: paletteOf(color, false), done: paletteOf(color, true) },
+  ]),
+);
+
 /** The colours of a tile wherever it is drawn: `mark` is for the circle and the week, `shade` for its gaps. */
 export function tileColors({ color, done }) {
+  return (palettes.get(color) ?? palettes.get(null))[done ? "done" : "open"];
+}
+
+/** A tile's colour on the dark page: in the progress bar and as confetti. */
+export function vividColor({ color }) {
+  return habitColors[color]?.vivid ?? colors.textSecondary;
+}
+
+function paletteOf(color, done) {
   const habit = habitColors[color];
   if (done) {
     const fill = habit?.done ?? colors.graphiteDone;
@@ -23,11 +40,6 @@ export function tileColors({ color, done }) {
     mark: habit?.accent ?? colors.outline,
     shade: "#00000059",
   };
-}
-
-/** A tile's colour on the dark page: in the progress bar and as confetti. */
-export function vividColor({ color }) {
-  return habitColors[color]?.vivid ?? colors.textSecondary;
 }
 
 function mix(hex, background, strength) {

@@ -38,7 +38,7 @@ export default function DayPicker({ onClose }) {
   }
 
   return (
-    <View className="absolute inset-0 bg-scrim">
+    <View className="absolute inset-0 z-10 bg-scrim">
       <View className="shrink rounded-b-tile border-b border-line bg-background">
         <ScrollView>
           <View className="w-full max-w-pageWidth gap-1 self-center px-1.5 pb-3">

@@ -38,12 +38,18 @@ export default function Ring({ tile, palette }) {
           { opacity: done ? 1 : 0, transform: [{ scale: done ? 1 : 0.4 }], ...easing },
         ]}
       >
-        <Svg width={SIZE} height={SIZE}>
-          <Circle {...CIRCLE} r={SIZE / 2} fill={palette.mark} />
-          <Path {...GLYPH} d="m10 16.5 4 4 8-8.5" stroke={palette.fill} strokeWidth={2.5} />
-        </Svg>
+        {done ? <Tick palette={palette} /> : null}
       </Animated.View>
     </>
+  );
+}
+
+function Tick({ palette }) {
+  return (
+    <Svg width={SIZE} height={SIZE}>
+      <Circle {...CIRCLE} r={SIZE / 2} fill={palette.mark} />
+      <Path {...GLYPH} d="m10 16.5 4 4 8-8.5" stroke={palette.fill} strokeWidth={2.5} />
+    </Svg>
   );
 }
 

@@ -1,7 +1,7 @@
 import { memo, useState } from "react";
 import { Pressable } from "react-native";
 import Animated from "react-native-reanimated";
-import { useTile } from "../../hooks/useTile";
+import { useTileActions } from "../../hooks/useTile";
 import { useEasing } from "../../hooks/useEasing";
 import { useWords } from "../../hooks/useWords";
 import { tileLabel } from "../../i18n/tileText";
@@ -13,21 +13,17 @@ import TaskFace from "./TaskFace";
 import { NOT_AFTER_DRAG, shortcutProps } from "./tileGestures";
 
 // The body and the circle are siblings, so that each is a control of its own.
-function Tile({ id, height }) {
+function Tile({ tile, height }) {
   const words = useWords();
-  const { tile, open, check, ...shortcuts } = useTile(id, words);
+  const { open, check, ...shortcuts } = useTileActions(tile, words);
   const [isPressed, setPressed] = useState(false);
   const transition = useEasing(["backgroundColor", "transform"], motion.quick);
-  // The grid lets go of a tile one render after the store does.
-  if (!tile) return null;
-
   const palette = tileColors(tile);
   const Face = tile.kind === "task" ? TaskFace : HabitFace;
-  const shortcutsProps = shortcutProps(tile, shortcuts, words);
 
   return (
     <Animated.View
-      testID={`tile-${id}`}
+      testID={`tile-${tile.id}`}
       style={{
         height,
         borderRadius: radius.tile,
@@ -45,7 +41,7 @@ function Tile({ id, height }) {
         onPressOut={() => setPressed(false)}
         className="flex-1 justify-between rounded-tile px-3.5 pb-2.5 pt-3.5"
         {...NOT_AFTER_DRAG}
-        {...shortcutsProps}
+        {...shortcutProps(tile, shortcuts, words)}
       >
         <Face tile={tile} palette={palette} words={words} />
       </Pressable>

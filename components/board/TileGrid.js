@@ -1,5 +1,6 @@
 import Sortable from "react-native-sortables";
 import { LONG_PRESS_MS } from "../../constants/timing";
+import { useTile } from "../../hooks/useTile";
 import { useTileGrid } from "../../hooks/useTileGrid";
 import { layout, motion } from "../../src/design";
 import EmptyBoard from "./EmptyBoard";
@@ -12,7 +13,9 @@ export default function TileGrid({ scrollRef, columns, tileHeight, tilesOnScreen
   return (
     <Sortable.Grid
       data={ids}
-      renderItem={({ item }) => <Tile id={item} height={tileHeight} />}
+      renderItem={({ item, index }) => (
+        <LiveTile id={item} height={tileHeight} isBelowFold={index >= tilesOnScreen} />
+      )}
       columns={columns}
       columnGap={layout.gap}
       rowGap={layout.gap}
@@ -30,4 +33,10 @@ export default function TileGrid({ scrollRef, columns, tileHeight, tilesOnScreen
       onDragEnd={onDragEnd}
     />
   );
+}
+
+function LiveTile({ id, height, isBelowFold }) {
+  const tile = useTile(id, isBelowFold);
+  // The grid lets go of a tile one render after the store does.
+  return tile ? <Tile tile={tile} height={height} /> : null;
 }

@@ -12,10 +12,14 @@ export default function WeekRow({ week, palette, words }) {
     <View aria-hidden className="-mx-1 max-w-[12rem]">
       <View style={{ aspectRatio: WIDTH / WEEK_CELL.height }}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${WEEK_CELL.height}`}>
-          <Path d={shade} fill={palette.shade} />
-          <Path d={solid} fill={palette.mark} />
-          <Path d={outline} fill="none" stroke={palette.mark} strokeWidth={1.5} />
-          <Path d={faint} fill="none" stroke={palette.mark} strokeWidth={1.25} opacity={0.55} />
+          {shade ? <Path d={shade} fill={palette.shade} /> : null}
+          {solid ? <Path d={solid} fill={palette.mark} /> : null}
+          {outline ? (
+            <Path d={outline} fill="none" stroke={palette.mark} strokeWidth={1.5} />
+          ) : null}
+          {faint ? (
+            <Path d={faint} fill="none" stroke={palette.mark} strokeWidth={1.25} opacity={0.55} />
+          ) : null}
         </Svg>
       </View>
       <View className="flex-row">

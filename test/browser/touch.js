@@ -11,11 +11,16 @@ async function tapQuickly(page, testId, times) {
   for (let tap = 0; tap < times; tap++) await page.touchscreen.tap(x, y);
 }
 
+async function tapAndHold(page, spot, holdMs) {
+  const touch = await touchScreenOf(page);
+  await touch("touchStart", spot);
+  await page.waitForTimeout(holdMs);
+  await touch("touchEnd");
+}
+
 /** Puts a finger down, waits `holdMs`, slides it, waits `restMs` and lifts it. */
 async function slide(page, from, to, { holdMs = 0, restMs = 0 } = {}) {
-  const devtools = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const touch = await touchScreenOf(page);
   const steps = 12;
 
   await touch("touchStart", from);
@@ -51,4 +56,9 @@ function tilesByPosition(page) {
   );
 }
 
-module.exports = { centreOf, drag, slide, tapQuickly, tilesByPosition };
+async function touchScreenOf(page) {
+  const devtools = await page.context().newCDPSession(page);
+  return (type, ...touchPoints) => devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+}
+
+module.exports = { centreOf, drag, slide, tapAndHold, tapQuickly, tilesByPosition };

@@ -1,0 +1,26 @@
+// SQLite runs in a worker, which cannot start while this thread is busy. So the worker goes first,
+// and the router and the board's libraries load while it starts up.
+import "@expo/metro-runtime";
+import "expo-sqlite";
+import { withDatabase } from "./storage/database";
+
+const WORKER_HEAD_START_MS = 12;
+
+// If this fails, the first read tries again and reports it.
+withDatabase(() => {}).catch(() => {});
+
+setTimeout(() => {
+  require("expo-router/entry");
+  setTimeout(loadBoardLibraries);
+}, WORKER_HEAD_START_MS);
+
+// A module runs only once one of its exports is read.
+function loadBoardLibraries() {
+  return [
+    require("expo-router").Stack,
+    require("react-native-gesture-handler").GestureDetector,
+    require("react-native-reanimated").default,
+    require("react-native-sortables").default,
+    require("react-native-svg").default,
+  ];
+}
