@@ -1,6 +1,7 @@
 const { launchOptions, PHONE } = require("./test/browser/chromium");
 
-const { DIST = "dist", PORT = "4173" } = process.env;
+const DIST = process.env.DIST ?? "dist";
+const PORT = process.env.PORT ?? "4173";
 
 module.exports = {
   testDir: "test/browser",

@@ -1,7 +1,12 @@
 // What keeps an open app current.
 import { AppState } from "react-native";
 import { MINUTE_MS } from "../constants/timing";
-import { hasSystemModule, onCalendarChange, onClockChange } from "../modules/day-board-system";
+import {
+  hasSystemModule,
+  onCalendarChange,
+  onClockChange,
+  rereadTimeZone,
+} from "../modules/day-board-system";
 import { boardStore } from "../store/boardStore";
 import { dayOf } from "../utils/days";
 import { reloadAgenda } from "./agenda";
@@ -54,6 +59,7 @@ function watchClock() {
 
   function tick() {
     timer = nextTick();
+    rereadTimeZone();
     const now = new Date();
     const { data } = boardStore.getState();
     const zoneChanged = now.getTimezoneOffset() !== zoneOffset;

@@ -1,3 +1,4 @@
+import { rereadTimeZone } from "../modules/day-board-system";
 import { claimDatabase } from "../storage/connection";
 import { NewerDatabaseError } from "../storage/database";
 import { boardStore } from "../store/boardStore";
@@ -17,6 +18,7 @@ export async function refresh({ atLaunch = false } = {}) {
 
 /** Resolves to whether the data could be read. If not, the store says why. */
 async function loadBoard() {
+  rereadTimeZone();
   try {
     await claimDatabase(() => boardStore.setState({ obstacle: "waiting" }));
     await reloadData();

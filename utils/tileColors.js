@@ -13,7 +13,7 @@ const palettes = new Map(
 
 /** The colours of a tile wherever it is drawn: `mark` is for the circle and the week, `shade` for its gaps. */
 export function tileColors({ color, done }) {
-  return (palettes.get(color) ?? palettes.get(null))[done ? "done" : "open"];
+  return palettes.get(color)[done ? "done" : "open"];
 }
 
 /** A tile's colour on the dark page: in the progress bar and as confetti. */

@@ -1,5 +1,5 @@
 // Long random lives of the app, compared with the reference model after every step.
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PixelRatio } from "react-native";
 import { checkItem } from "../../actions/checks";
 import { deleteItem, saveHabit, saveTask } from "../../actions/items";

@@ -29,6 +29,8 @@ test.each([
   ["system", "en-US", true, "Friday, January 8", "15:05"],
   ["system", "tr-TR", null, "8 Ocak Cuma", "15:05"],
   ["system", "de-DE", true, "Friday, 8 January", "15:05"],
+  ["system", "ja-JP", null, "Friday, January 8", "15:05"],
+  ["system", "fa-IR", true, "Friday, January 8", "15:05"],
   ["en", "tr-TR", true, "Friday, 8 January", "15:05"],
   ["tr", "en-US", false, "Ocak 8 Cuma", "ÖS 3:05"],
 ])("language %s on a %s device, 24-hour %s", (setting, tag, clock, date, time) => {

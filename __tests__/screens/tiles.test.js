@@ -1,7 +1,7 @@
 import * as Haptics from "expo-haptics";
 import { fireEvent, screen, within } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
-import * as tileText from "../../i18n/tileText";
+import * as tileHooks from "../../hooks/useTile";
 import { openApp, press, settle, tileOrder, wait } from "../../test/app";
 import { TODAY } from "../../test/clock";
 import { aHabit, aTask } from "../../test/records";
@@ -98,8 +98,8 @@ test("a screen reader hears the name, count, state and week, and can move or cou
 
 test("a check draws that tile and the header again, and no other tile", async () => {
   await openBoardWith(7);
-  // Every drawing of a tile works out its label.
-  const drawn = jest.spyOn(tileText, "tileLabel");
+  // Every drawing of a tile calls this hook.
+  const drawn = jest.spyOn(tileHooks, "useTileActions");
   await press("check-water");
   await settle();
 
