@@ -1,11 +1,8 @@
-import { Stack } from "expo-router";
+import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { useReminderTaps } from "../hooks/useReminderTaps";
 import { colors } from "../src/design";
 
-const SCREEN_OPTIONS = {
-  headerShown: false,
-  contentStyle: { backgroundColor: colors.background },
-};
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
 const AFTER_FIRST_RUN = [
   "index",
@@ -21,15 +18,17 @@ const AFTER_FIRST_RUN = [
 export default function Routes({ firstRunDone }) {
   useReminderTaps();
   return (
-    <Stack screenOptions={SCREEN_OPTIONS}>
-      <Stack.Protected guard={firstRunDone}>
-        {AFTER_FIRST_RUN.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
-      <Stack.Protected guard={!firstRunDone}>
-        <Stack.Screen name="welcome" />
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={THEME}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={firstRunDone}>
+          {AFTER_FIRST_RUN.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!firstRunDone}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
+import { withStatementCache } from "./statementCache";
 
 // A reload briefly overlaps the page it replaces, which is no reason to say anything.
 const PATIENCE_MS = 700;
@@ -11,7 +12,7 @@ export async function openConnection(name) {
   // The browser's SQLite has no shared memory, so write-ahead logging needs the file to itself.
   // A commit then survives the page closing without waiting for the disk, as IndexedDB's do.
   await db.execAsync("PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = NORMAL");
-  return db;
+  return withStatementCache(db);
 }
 
 /** Only one tab can open the database. This waits for its turn, then holds it for the page's life. */

@@ -1,8 +1,7 @@
-import { StyleSheet } from "react-native";
 import Animated, { useAnimatedProps, withTiming } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
-import { useEasing } from "../../hooks/useEasing";
 import { motion } from "../../src/design";
+import Eased from "../ui/Eased";
 
 const SIZE = 32;
 const RADIUS = 14;
@@ -13,10 +12,8 @@ const GLYPH = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** An empty circle, a ring that fills with the count, or a tick. Dashed when it cannot be checked. */
-export default function Ring({ tile, palette }) {
-  const { count, target, done, checkable } = tile;
+export default function Ring({ count, target, done, checkable, palette }) {
   const isCounted = target > 1 && checkable;
-  const easing = useEasing(["opacity", "transform"], motion.settle);
 
   return (
     <>
@@ -32,14 +29,16 @@ export default function Ring({ tile, palette }) {
           <Path {...GLYPH} d="M16 11v10M11 16h10" stroke={palette.mark} strokeWidth={2} />
         ) : null}
       </Svg>
-      <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          { opacity: done ? 1 : 0, transform: [{ scale: done ? 1 : 0.4 }], ...easing },
-        ]}
+      <Eased
+        duration={motion.settle}
+        style={{
+          position: "absolute",
+          opacity: done ? 1 : 0,
+          transform: [{ scale: done ? 1 : 0.4 }],
+        }}
       >
         {done ? <Tick palette={palette} /> : null}
-      </Animated.View>
+      </Eased>
     </>
   );
 }

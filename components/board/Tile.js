@@ -1,12 +1,11 @@
 import { memo, useState } from "react";
 import { Pressable } from "react-native";
-import Animated from "react-native-reanimated";
 import { useTileActions } from "../../hooks/useTile";
-import { useEasing } from "../../hooks/useEasing";
 import { useWords } from "../../hooks/useWords";
 import { tileLabel } from "../../i18n/tileText";
 import { motion, radius } from "../../src/design";
 import { tileColors } from "../../utils/tileColors";
+import Eased from "../ui/Eased";
 import CheckCircle from "./CheckCircle";
 import HabitFace from "./HabitFace";
 import TaskFace from "./TaskFace";
@@ -17,19 +16,18 @@ function Tile({ tile, height }) {
   const words = useWords();
   const { open, check, ...shortcuts } = useTileActions(tile, words);
   const [isPressed, setPressed] = useState(false);
-  const transition = useEasing(["backgroundColor", "transform"], motion.quick);
   const palette = tileColors(tile);
   const Face = tile.kind === "task" ? TaskFace : HabitFace;
 
   return (
-    <Animated.View
+    <Eased
+      duration={motion.quick}
       testID={`tile-${tile.id}`}
       style={{
         height,
         borderRadius: radius.tile,
         backgroundColor: palette.fill,
         transform: [{ scale: isPressed ? 0.97 : 1 }],
-        ...transition,
       }}
     >
       <Pressable
@@ -46,7 +44,7 @@ function Tile({ tile, height }) {
         <Face tile={tile} palette={palette} words={words} />
       </Pressable>
       <CheckCircle tile={tile} palette={palette} words={words} onPress={check} />
-    </Animated.View>
+    </Eased>
   );
 }
 
