@@ -9,18 +9,14 @@ const WORKER_HEAD_START_MS = 12;
 // If this fails, the first read tries again and reports it.
 withDatabase(() => {}).catch(() => {});
 
-setTimeout(() => {
-  require("expo-router/entry");
-  setTimeout(loadBoardLibraries);
-}, WORKER_HEAD_START_MS);
-
 // A module runs only once one of its exports is read.
-function loadBoardLibraries() {
-  return [
-    require("expo-router").Stack,
-    require("react-native-gesture-handler").GestureDetector,
-    require("react-native-reanimated").default,
-    require("react-native-sortables").default,
-    require("react-native-svg").default,
-  ];
-}
+const STEPS = [
+  () => require("expo-router/entry"),
+  () => require("expo-router").Stack,
+  () => require("react-native-reanimated").default,
+  () => require("react-native-gesture-handler").GestureDetector,
+  () => require("react-native-svg").default,
+];
+
+// One task each, so that the worker's answers get through in between.
+for (const step of STEPS) setTimeout(step, WORKER_HEAD_START_MS);

@@ -43,6 +43,11 @@
         display: flex !important;
         content-visibility: hidden;
       }
+      @media (prefers-reduced-motion: no-preference) {
+        circle[stroke-dashoffset] {
+          transition: stroke-dashoffset 220ms ease-out;
+        }
+      }
     </style>
   </head>
   <body>

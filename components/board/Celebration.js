@@ -1,6 +1,5 @@
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import { View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { useBoardGeometry } from "../../hooks/useBoardGeometry";
 import { useCelebration } from "../../hooks/useCelebration";
 import { useWords } from "../../hooks/useWords";
@@ -12,7 +11,6 @@ import Confetti from "./Confetti";
 export default function Celebration() {
   const { t } = useWords();
   const { stripHeight } = useBoardGeometry();
-  const isReduced = useReducedMotion();
   if (!useCelebration()) return null;
 
   return (
@@ -30,7 +28,7 @@ export default function Celebration() {
           </View>
         </View>
       </View>
-      {isReduced ? null : <Confetti />}
+      <Confetti />
     </View>
   );
 }

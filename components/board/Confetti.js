@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import Animated, {
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
@@ -17,6 +18,7 @@ export default function Confetti() {
   const { width, height } = useWindowDimensions();
   const { doneColors } = useProgress();
   const [flights, setFlights] = useState(() => planFlights(width, height));
+  const isReduced = useReducedMotion();
   const time = useSharedValue(0);
   const ofHabits = doneColors.filter((color) => color !== colors.textSecondary);
   const palette = ofHabits.length > 0 ? ofHabits : [colors.text, colors.textSecondary];
@@ -27,7 +29,7 @@ export default function Confetti() {
     return () => clearTimeout(timer);
   }, [time]);
 
-  if (!flights) return null;
+  if (!flights || isReduced) return null;
   return (
     <View testID="confetti" className="absolute inset-0">
       {flights.map((flight, index) => (

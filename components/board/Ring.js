@@ -1,15 +1,13 @@
-import Animated, { useAnimatedProps, withTiming } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
 import { motion } from "../../src/design";
 import Eased from "../ui/Eased";
+import Arc from "./Arc";
 
 const SIZE = 32;
 const RADIUS = 14;
 const LENGTH = 2 * Math.PI * RADIUS;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: "none" };
 const GLYPH = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" };
-
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** An empty circle, a ring that fills with the count, or a tick. Dashed when it cannot be checked. */
 export default function Ring({ count, target, done, checkable, palette }) {
@@ -24,7 +22,16 @@ export default function Ring({ count, target, done, checkable, palette }) {
           strokeWidth={isCounted ? 1 : 2}
           strokeDasharray={checkable ? undefined : [LENGTH / 24]}
         />
-        {isCounted ? <Arc share={Math.min(count / target, 1)} color={palette.mark} /> : null}
+        {isCounted ? (
+          <Arc
+            {...CIRCLE}
+            stroke={palette.mark}
+            strokeWidth={3.5}
+            strokeDasharray={[LENGTH, LENGTH]}
+            strokeDashoffset={LENGTH * Math.max(1 - count / target, 0)}
+            transform={`rotate(-90 ${SIZE / 2} ${SIZE / 2})`}
+          />
+        ) : null}
         {isCounted ? (
           <Path {...GLYPH} d="M16 11v10M11 16h10" stroke={palette.mark} strokeWidth={2} />
         ) : null}
@@ -49,22 +56,5 @@ function Tick({ palette }) {
       <Circle {...CIRCLE} r={SIZE / 2} fill={palette.mark} />
       <Path {...GLYPH} d="m10 16.5 4 4 8-8.5" stroke={palette.fill} strokeWidth={2.5} />
     </Svg>
-  );
-}
-
-function Arc({ share, color }) {
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: withTiming(LENGTH * (1 - share), { duration: motion.settle }),
-  }));
-
-  return (
-    <AnimatedCircle
-      {...CIRCLE}
-      animatedProps={animatedProps}
-      stroke={color}
-      strokeWidth={3.5}
-      strokeDasharray={[LENGTH, LENGTH]}
-      transform={`rotate(-90 ${SIZE / 2} ${SIZE / 2})`}
-    />
   );
 }
