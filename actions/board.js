@@ -44,7 +44,7 @@ export async function undoLastCheck() {
   const { lastCheck } = boardStore.getState();
   if (!lastCheck) return;
   forgetLastCheck();
-  await reportFailure(checkItem(lastCheck.undo));
+  if (!(await reportFailure(checkItem(lastCheck.undo)))) boardStore.setState({ lastCheck });
 }
 
 export function forgetLastCheck() {

@@ -25,7 +25,9 @@ async function loadBoard() {
     boardStore.setState({ obstacle: null });
     return true;
   } catch (error) {
-    boardStore.setState({ obstacle: error instanceof NewerDatabaseError ? "newer" : "unreadable" });
+    const obstacle = error instanceof NewerDatabaseError ? "newer" : "unreadable";
+    // An open app stays as it is, so that nothing typed is lost.
+    boardStore.setState(({ data }) => (data ? { failure: { key: "failure.read" } } : { obstacle }));
     return false;
   }
 }

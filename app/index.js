@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
 import { View } from "react-native";
 import BoardBody from "../components/board/BoardBody";
 import BoardFooter from "../components/board/BoardFooter";
@@ -9,6 +10,8 @@ import Screen from "../components/ui/Screen";
 
 export default function BoardScreen() {
   const [isPicking, setPicking] = useState(false);
+  // Left open under another page, the picker would take that page's Back.
+  useFocusEffect(useCallback(() => () => setPicking(false), []));
 
   return (
     <Screen>

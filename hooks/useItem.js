@@ -1,5 +1,7 @@
 import { useEffect, useState } from "react";
+import { reportFailure } from "../actions/commit";
 import { loadTask } from "../actions/items";
+import { goBack } from "./navigation";
 import { useBoardState } from "./useBoardState";
 
 /** The habit with its counts for the weeks around today, or null if there is none. */
@@ -14,7 +16,9 @@ export function useTask(id) {
   const [lookup, setLookup] = useState(null);
 
   useEffect(() => {
-    if (!recent) loadTask(id).then((task) => setLookup({ id, task }));
+    if (recent) return;
+    const looking = loadTask(id).then((task) => setLookup({ id, task }));
+    reportFailure(looking, "failure.read").then((wasRead) => wasRead || goBack());
   }, [id, recent, tasks]);
 
   return recent ?? (lookup?.id === id ? lookup.task : undefined);

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { usePreventRemove } from "expo-router";
+import { useFocusEffect, usePreventRemove } from "expo-router";
 import { useRef, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { selectToday } from "../actions/board";
@@ -28,10 +28,16 @@ export function useNewItemForm() {
   return { ...form, switchKind };
 }
 
-export function useEditForm(kind, item) {
+export function useEditForm(kind, item, isDeleted) {
   const { id } = item;
   const values = kind === "task" ? taskValues(item) : habitValues(item);
   const { form, finish } = useItemForm({ kind, id, values });
+
+  // Its own page can open on top of this form and delete it. Saving must not bring it back.
+  useFocusEffect(() => {
+    if (isDeleted) finish(() => true, goToBoard);
+  });
+
   return {
     ...form,
     remove: () => finish(() => deleteItem(id), goToBoard),
@@ -46,7 +52,7 @@ export function useFirstFound(item) {
   return found ?? item;
 }
 
-function useItemForm({ kind, id, values, day }) {
+function useItemForm({ kind, id, values, chosenDay }) {
   const { t } = useWords();
   const { control, handleSubmit, ...methods } = useForm({
     defaultValues: values,
@@ -75,14 +81,17 @@ function useItemForm({ kind, id, values, day }) {
   }
 
   function store(valid) {
-    const enabled = !isRefused(valid.reminderKind, reminderStore.getState().access);
+    // A reminder that was already on stays on, and resumes when its permission does.
+    const enabled =
+      valid.reminderKind === values.reminderKind ||
+      !isRefused(valid.reminderKind, reminderStore.getState().access);
     const fields = itemFields(valid, enabled);
     return kind === "task"
       ? finish(
           () => saveTask(id, fields),
           () => returnToBoard(id),
         )
-      : finish(() => saveHabit(id, fields, day), goBack);
+      : finish(() => saveHabit(id, fields, chosenDay), goBack);
   }
 
   function refuse(errors) {
@@ -109,7 +118,9 @@ function useItemForm({ kind, id, values, day }) {
 
 function newDraft() {
   const { data, selectedDay: day } = boardStore.getState();
-  return { id: newItemId(), day, values: newItemValues(day, data.habits) };
+  // "Today" means the day of saving, which midnight may have changed by then.
+  const chosenDay = day === data.today ? null : day;
+  return { id: newItemId(), chosenDay, values: newItemValues(day, data.habits) };
 }
 
 // The day on show stays only if the task is on it.

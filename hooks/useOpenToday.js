@@ -1,4 +1,4 @@
-import { useFocusEffect } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 import { selectToday } from "../actions/board";
 import { goToBoard } from "./navigation";
 
@@ -8,5 +8,7 @@ export function useOpenToday() {
 
 function showToday() {
   selectToday();
+  // This page goes first, since a form under it may ask to stay.
+  if (router.canGoBack()) router.back();
   goToBoard();
 }

@@ -56,12 +56,17 @@ function layOut(changes) {
   });
 }
 
-// A tile that a check sends to another day's board shows its new state until the hold ends.
+// A tile that a check takes off this board stays until the hold ends.
 function inHeldOrder(tiles, held) {
   if (!held) return tiles;
-  const placed = new Map(held.map((tile) => [tile.id, { ...tile, done: !tile.done }]));
+  const placed = new Map(held.map((tile) => [tile.id, leaving(tile)]));
   for (const tile of tiles) placed.set(tile.id, tile);
   return [...placed.values()];
+}
+
+function leaving(tile) {
+  const done = tile.kind === "task" && !tile.done;
+  return { ...tile, done, count: Number(done) };
 }
 
 function reuseTile(previous, tile) {

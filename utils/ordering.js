@@ -14,6 +14,9 @@ export function nextSortIndex({ tasks, habits }) {
  */
 export function displacedTile(tiles, fromIndex, toIndex) {
   const moved = tiles[fromIndex];
+  // A tile can leave the board in the middle of a drag.
+  if (!moved) return undefined;
+
   const passed =
     toIndex > fromIndex
       ? tiles.slice(fromIndex + 1, toIndex + 1).reverse()

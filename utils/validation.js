@@ -13,7 +13,7 @@ import { habitColors } from "../src/design";
 
 export const idSchema = z.string("id").check(z.regex(/^[\w-]{1,64}$/, "id"));
 export const daySchema = z.iso.date("date").check(z.regex(/^[12]/, "date"));
-export const timeSchema = z.iso.time({ precision: -1, error: "time" });
+const timeSchema = z.iso.time({ precision: -1, error: "time" });
 export const countSchema = wholeNumber(0, MAX_COUNT, "count");
 
 export const taskFields = {

@@ -156,6 +156,10 @@ describe("dragging", () => {
     expect(displacedTile(tiles, 1, 2)).toBeUndefined();
     expect(displacedTile(tiles, 0, -1)).toBeUndefined();
   });
+
+  test("does nothing if the tile has left the board meanwhile", () => {
+    expect(displacedTile([{ id: 0, done: false }], -1, 0)).toBeUndefined();
+  });
 });
 
 test("celebrated dates are kept for 14 days", () => {

@@ -45,7 +45,7 @@ export default function DayPicker({ onClose }) {
             {week(addDays(today, -BOARD_REACH_DAYS))}
             <View className="px-2.5">{dayButton(today)}</View>
             {week(addDays(today, 1))}
-            <LaterList today={today} onOpen={onClose} />
+            <LaterList today={today} />
           </View>
         </ScrollView>
       </View>

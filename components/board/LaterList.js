@@ -5,14 +5,9 @@ import { useWords } from "../../hooks/useWords";
 import Tappable from "../ui/Tappable";
 import Txt from "../ui/Txt";
 
-export default function LaterList({ today, onOpen }) {
+export default function LaterList({ today }) {
   const { t, fullDate } = useWords();
   const tasks = useLaterTasks();
-
-  function open({ id }) {
-    onOpen();
-    openItem({ kind: "task", id });
-  }
 
   return (
     <View className="mt-2 gap-2 px-2.5">
@@ -27,7 +22,7 @@ export default function LaterList({ today, onOpen }) {
       {tasks.map((task) => (
         <Tappable
           key={task.id}
-          onPress={() => open(task)}
+          onPress={() => openItem({ kind: "task", id: task.id })}
           className="rounded-card bg-graphite px-3.5 py-2.5"
         >
           <Txt variant="strong" numberOfLines={2}>

@@ -6,9 +6,9 @@ import FormPage from "./FormPage";
 import HabitFields from "./HabitFields";
 import TaskFields from "./TaskFields";
 
-export default function EditForm({ kind, item }) {
+export default function EditForm({ kind, item, isDeleted }) {
   const { t } = useWords();
-  const form = useEditForm(kind, item);
+  const form = useEditForm(kind, item, isDeleted);
   const name = item.title ?? item.name;
 
   return (

@@ -1,6 +1,5 @@
 export default {
   common: {
-    appName: "Day Board",
     back: "Back",
     cancel: "Cancel",
     close: "Close",
@@ -21,6 +20,7 @@ export default {
     skip: "Not now",
   },
   failure: {
+    read: "Your data couldn’t be read just now. Nothing has been changed.",
     save: "That couldn’t be saved, so nothing has changed. Try again.",
   },
   obstacle: {

@@ -1,6 +1,5 @@
 export default {
   common: {
-    appName: "Day Board",
     back: "Geri",
     cancel: "Vazgeç",
     close: "Kapat",
@@ -21,6 +20,7 @@ export default {
     skip: "Şimdi değil",
   },
   failure: {
+    read: "Verileriniz şu anda okunamadı. Hiçbir şey değişmedi.",
     save: "Kaydedilemedi, hiçbir şey değişmedi. Yeniden deneyin.",
   },
   obstacle: {

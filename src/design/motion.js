@@ -1,1 +1,1 @@
-export const motion = { press: 100, quick: 150, settle: 220, glide: 300, confetti: 2200 };
+export const motion = { press: 100, quick: 150, settle: 220, confetti: 2200 };

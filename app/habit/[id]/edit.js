@@ -5,6 +5,11 @@ import { useHabit } from "../../../hooks/useItem";
 import { useFirstFound } from "../../../hooks/useItemForm";
 
 export default function EditHabitScreen() {
-  const habit = useFirstFound(useHabit(useLocalSearchParams().id));
-  return habit ? <EditForm key={habit.id} kind="habit" item={habit} /> : <NotFound />;
+  const live = useHabit(useLocalSearchParams().id);
+  const habit = useFirstFound(live);
+  return habit ? (
+    <EditForm key={habit.id} kind="habit" item={habit} isDeleted={live === null} />
+  ) : (
+    <NotFound />
+  );
 }

@@ -6,7 +6,12 @@ import { useTask } from "../../../hooks/useItem";
 import { useFirstFound } from "../../../hooks/useItemForm";
 
 export default function EditTaskScreen() {
-  const task = useFirstFound(useTask(useLocalSearchParams().id));
+  const live = useTask(useLocalSearchParams().id);
+  const task = useFirstFound(live);
   if (task === undefined) return <Screen />;
-  return task ? <EditForm key={task.id} kind="task" item={task} /> : <NotFound />;
+  return task ? (
+    <EditForm key={task.id} kind="task" item={task} isDeleted={live === null} />
+  ) : (
+    <NotFound />
+  );
 }
