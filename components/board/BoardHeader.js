@@ -4,6 +4,7 @@ import Settings2 from "lucide-react-native/icons/settings-2";
 import { View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { openSettings } from "../../hooks/navigation";
+import { useBoardGeometry } from "../../hooks/useBoardGeometry";
 import { useDay, useProgress } from "../../hooks/useDay";
 import { useWords } from "../../hooks/useWords";
 import { colors } from "../../src/design";
@@ -19,11 +20,16 @@ export default function BoardHeader({ isPicking, setPicking }) {
   const { t } = words;
   const { today, day, selectToday } = useDay();
   const { total, doneColors } = useProgress();
+  const { columns } = useBoardGeometry();
   const Chevron = isPicking ? ChevronUp : ChevronDown;
   const done = doneColors.length;
   const progress =
     done === total ? t("board.allDoneQuietly") : t("board.progress", { done, total });
-  const summary = total > 0 ? `${words.dayMonth(day)} · ${progress}` : words.dayMonth(day);
+  // At large text sizes progress always has a line to itself, so a check never changes the height.
+  const isTight = columns === 1;
+  const summary = [words.dayMonth(day), ...(total > 0 ? [progress] : [])].join(
+    isTight ? "\n" : " · ",
+  );
 
   const swipeDown = usePanGesture({
     activeOffsetY: SWIPE_DISTANCE,
@@ -44,11 +50,11 @@ export default function BoardHeader({ isPicking, setPicking }) {
           >
             <View className="flex-row items-center gap-1.5">
               <Txt variant="title" numberOfLines={1} className="shrink">
-                {words.weekday(day)}
+                {words.weekday(day, isTight ? "short" : "long")}
               </Txt>
               <Chevron size={20} color={colors.textSecondary} />
             </View>
-            <Txt tone="secondary" numberOfLines={1}>
+            <Txt tone="secondary" numberOfLines={isTight ? 2 : 1}>
               {summary}
             </Txt>
           </Tappable>

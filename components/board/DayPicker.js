@@ -70,7 +70,7 @@ function DayButton({ date, isToday, isSelected, words, onPress }) {
       onPress={onPress}
       className={clsx(
         "grow items-center justify-center rounded-control px-1 py-2",
-        isToday && "flex-row flex-wrap content-center gap-x-2",
+        isToday ? "flex-row flex-wrap content-center gap-x-2" : "basis-[2.75rem]",
         isSelected ? "bg-text" : isToday ? "bg-graphite" : "bg-transparent",
       )}
     >

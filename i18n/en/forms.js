@@ -25,7 +25,7 @@ export default {
     weekdays: "Days",
     dailyTarget: "Count a day",
     unit: "Unit (optional)",
-    unitHint: "glasses, pages",
+    unitHint: "glasses",
     fewer: "{{label}}: one fewer",
     more: "{{label}}: one more",
     done: "Done",

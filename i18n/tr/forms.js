@@ -25,7 +25,7 @@ export default {
     weekdays: "Günler",
     dailyTarget: "Günlük sayı",
     unit: "Birim (isteğe bağlı)",
-    unitHint: "bardak, sayfa",
+    unitHint: "bardak",
     fewer: "{{label}}: bir azalt",
     more: "{{label}}: bir artır",
     done: "Bitti",
