@@ -23,7 +23,7 @@ function problemText({ reason, list, position, record, field, value, rule }, { t
   const cause = t(`backup.problem.${reason}`, {
     field,
     value: quote(value),
-    rule: rule && t([`invalid.${rule}`, `backup.invalid.${rule}`]),
+    rule: rule && t([`backup.invalid.${rule}`, `invalid.${rule}`]),
     limit: MAX_BACKUP_MB,
   });
   if (!list) return cause;

@@ -1,5 +1,5 @@
 // A backup's records: the forms' own rules, plus the fields that the app fills in itself.
-// Messages are keys under "invalid" in the translations, or under "backup.invalid".
+// Messages are keys under "backup.invalid" in the translations, or else under "invalid".
 import * as z from "zod/mini";
 import { LANGUAGES, WEEK_STARTS } from "../constants/options";
 import {

@@ -9,7 +9,7 @@ const LABEL_COLUMNS = 3;
 
 /**
  * A cell for each day of the last 26 weeks, up to today. Its `state` is as dayState gives it, except
- * that a week which met its goal has no missed days.
+ * that the days after a weekly goal was met are not missed.
  */
 export function heatmapCells(habit, { today, weekStart }) {
   const thisWeek = firstDayOfWeek(today, weekStart);
@@ -19,7 +19,7 @@ export function heatmapCells(habit, { today, weekStart }) {
     const row = index % 7;
     const count = countOn(habit, day.date);
     const target = goalOn(habit, day.date).dailyTarget;
-    const isDue = isDueOn(habit, day, days.slice(index - row, index - row + 7));
+    const isDue = isDueOn(habit, day, days.slice(index - row, index));
     return {
       date: day.date,
       column: (index - row) / 7,

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { useHabitHistory } from "../../hooks/useHabitHistory";
 import { useWords } from "../../hooks/useWords";
@@ -9,10 +10,14 @@ import Message from "../ui/Message";
 import HeatmapCard from "./HeatmapCard";
 import StreakCard from "./StreakCard";
 
-/** The streaks and the heatmap. Its children wait with it, so that they are not pushed down later. */
+/**
+ * The streaks and the heatmap.
+ * Its children follow once those are drawn, so that they neither delay them nor get pushed down.
+ */
 export default function HabitHistory({ habit, calendar, onCheck, children }) {
   const { t } = useWords();
   const { history, failed, retry } = useHabitHistory(habit);
+  const isDrawn = useDeferredValue(history !== null);
 
   if (failed) {
     return (
@@ -36,7 +41,7 @@ export default function HabitHistory({ habit, calendar, onCheck, children }) {
         color={vividColor(habit)}
         onCheck={onCheck}
       />
-      {children}
+      {isDrawn ? children : null}
     </>
   );
 }

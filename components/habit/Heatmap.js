@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import Svg, { Path, Rect, Text } from "react-native-svg";
+import Svg, { G, Path, Rect, Text } from "react-native-svg";
 import { HEATMAP_WEEKS } from "../../constants/heatmap";
 import { useWords } from "../../hooks/useWords";
 import { colors, fonts, typeScale } from "../../src/design";
@@ -52,21 +52,21 @@ export default function Heatmap({ cells, color, selected, onPress }) {
           stroke={colors.text}
           strokeWidth={1.25}
         />
-        {cells.map((cell) => (
-          <HeatCell
-            key={cell.date}
-            testID={`heat-${cell.date}`}
-            onPress={() => onPress(cell)}
-            fill={fillOf(cell, color)}
-            width={SIDE}
-            height={SIDE}
-            rx={3}
-            // The unseen edge takes the taps that land between two cells.
-            stroke="transparent"
-            strokeWidth={GAP}
-            {...cornerOf(cell)}
-          />
-        ))}
+        {/* The unseen edge takes the taps that land between two cells. */}
+        <G stroke="transparent" strokeWidth={GAP}>
+          {cells.map((cell) => (
+            <HeatCell
+              key={cell.date}
+              testID={`heat-${cell.date}`}
+              onPress={() => onPress(cell)}
+              fill={fillOf(cell, color)}
+              width={SIDE}
+              height={SIDE}
+              rx={3}
+              {...cornerOf(cell)}
+            />
+          ))}
+        </G>
       </Svg>
     </View>
   );

@@ -10,7 +10,11 @@ import Txt from "../ui/Txt";
 export default function Row({ title, detail, dot, value, icon: Icon, tone, children, ...props }) {
   const Frame = props.onPress ? Tappable : View;
   return (
-    <Frame accessible className="flex-row items-center gap-3 rounded-card px-4 py-3.5" {...props}>
+    <Frame
+      accessible={Frame === Tappable || !children}
+      className="flex-row items-center gap-3 rounded-card px-4 py-3.5"
+      {...props}
+    >
       {dot ? <View className="size-3 rounded-full" style={{ backgroundColor: dot }} /> : null}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -74,11 +74,13 @@ export default {
         "This backup would be over {{limit}} MB, too large to restore. Delete habits that you no longer need and try again.",
     },
     invalid: {
+      date: "A date must exist, and looks like 2027-01-06.",
       goalOrder: "Past goals must be in date order.",
       hour: "An hour is a whole number from 0 to 23.",
       instant: "A date and time looks like 2027-01-06T09:00:00Z.",
       list: "This must be a list.",
       record: "This must be a record.",
+      time: "A time of day looks like 18:30.",
       wholeNumber: "This must be a whole number.",
     },
   },

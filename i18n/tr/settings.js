@@ -79,11 +79,13 @@ export default {
         "Bu yedek {{limit}} MB’ı aşacağı için geri yüklenemezdi. Artık gerekmeyen alışkanlıkları silip yeniden deneyin.",
     },
     invalid: {
+      date: "Tarih geçerli olmalı ve şöyle yazılır: 2027-01-06.",
       goalOrder: "Geçmiş hedefler tarih sırasında olmalı.",
       hour: "Saat, 0 ile 23 arasında bir tam sayı olmalı.",
       instant: "Tarih ve saat şöyle yazılır: 2027-01-06T09:00:00Z.",
       list: "Bu bir liste olmalı.",
       record: "Bu bir kayıt olmalı.",
+      time: "Saat şöyle yazılır: 18:30.",
       wholeNumber: "Bu bir tam sayı olmalı.",
     },
   },
