@@ -13,12 +13,6 @@ async function chooseFile(page, contents) {
   });
 }
 
-async function restoreFile(page, contents) {
-  await chooseFile(page, contents);
-  await page.getByTestId("backup-confirm").tap();
-  await page.getByTestId("backup-done").waitFor();
-}
-
 /** From Settings: resolves to the name and the text of the download. */
 async function exportFile(page) {
   const downloading = page.waitForEvent("download");
@@ -30,4 +24,4 @@ async function exportFile(page) {
   };
 }
 
-module.exports = { chooseFile, exportFile, restoreFile };
+module.exports = { chooseFile, exportFile };

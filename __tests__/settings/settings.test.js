@@ -1,0 +1,160 @@
+import { screen } from "expo-router/testing-library";
+import { Linking } from "react-native";
+import { boardStore } from "../../store/boardStore";
+import { openApp, press, pressButton, setAppState, settle } from "../../test/app";
+import { exportedText } from "../../test/backups";
+import { files, offerFile } from "../../test/files";
+import { aHabit, aTask } from "../../test/records";
+import { seed, seedCalendar } from "../../test/seed";
+import { dumpTables, failNext } from "../../test/sqlite";
+
+const mockSource = { url: null };
+jest.mock("../../constants/source", () => ({
+  get SOURCE_URL() {
+    return mockSource.url;
+  },
+}));
+
+const RECORDS = { tasks: [aTask()], habits: [aHabit({ counts: { "2027-01-05": 1 } })] };
+
+const choose = (name) => press(screen.getByRole("radio", { name }));
+const calendarSwitch = (name) => screen.getByRole("switch", { name });
+
+async function erase() {
+  await pressButton("Erase all data");
+  await press("confirm");
+  await settle();
+}
+
+test("a hidden calendar loses its events, and one seen later starts visible", async () => {
+  await seed();
+  await seedCalendar([{ title: "Review", start: "2027-01-06T10:00", end: "2027-01-06T11:00" }]);
+  await openApp("/settings");
+  await press(calendarSwitch("Work"));
+  globalThis.calendarStandIn.calendars.push({ id: "home", title: "Home", color: null });
+  await setAppState("active");
+  expect(calendarSwitch("Work")).not.toBeChecked();
+  expect(calendarSwitch("Home")).toBeChecked();
+
+  await pressButton("Back");
+  expect(screen.getByText("No events")).toBeOnTheScreen();
+  await pressButton("Settings");
+  await press(calendarSwitch("Work"));
+  await pressButton("Back");
+  expect(screen.getByTestId("event")).toHaveTextContent(/Review/);
+});
+
+test("without access, the picker offers to connect", async () => {
+  await seed();
+  await openApp("/settings");
+  await pressButton("Connect calendars");
+  expect(screen.getByText("This device has no calendars yet.")).toBeOnTheScreen();
+});
+
+test("week start and language apply at once", async () => {
+  await seed(RECORDS);
+  await openApp("/settings");
+  await choose("Sunday");
+  await choose("Türkçe");
+  expect(screen.getByRole("radio", { name: "Pazar" })).toBeChecked();
+
+  await pressButton("Geri");
+  expect(screen.getByTestId("tile-habit")).toHaveTextContent(/PPSÇPCC/);
+});
+
+test("an archived habit can be restored", async () => {
+  await seed({ habits: [aHabit({ name: "Piano", archived: true })] });
+  await openApp("/settings");
+  await pressButton("Restore Piano");
+  await pressButton("Back");
+  expect(screen.getByTestId("tile-habit")).toBeOnTheScreen();
+});
+
+describe("the source row", () => {
+  afterEach(() => (mockSource.url = null));
+
+  test("names the licence until an address is set", async () => {
+    await seed();
+    await openApp("/settings");
+    expect(screen.getByText(/MIT licence/)).toBeOnTheScreen();
+    expect(screen.queryByRole("link")).toBeNull();
+  });
+
+  test("opens the address once it is", async () => {
+    mockSource.url = "https://example.org/day-board";
+    await seed();
+    await openApp("/settings");
+    await press(screen.getByRole("link"));
+    expect(Linking.openURL).toHaveBeenCalledWith(mockSource.url);
+  });
+});
+
+test("erasing leaves a working fresh install, with no Undo and no exported copy", async () => {
+  await seed(RECORDS);
+  await openApp();
+  await press("check-task");
+  await pressButton("Settings");
+  await press("backup-export");
+  expect(files.stored.size).toBe(1);
+
+  await erase();
+  expect(Object.values(dumpTables())).toEqual([[], [], [], [], [], []]);
+  expect(files.stored.size).toBe(0);
+  expect(boardStore.getState().lastCheck).toBeNull();
+
+  await press("welcome-skip");
+  await settle();
+  expect(screen.getByText("Nothing on today")).toBeOnTheScreen();
+});
+
+test.each([/DROP TABLE tasks/, /CREATE TABLE/, /COMMIT/])(
+  "an erase that fails at %s leaves the old data whole",
+  async (statement) => {
+    await seed(RECORDS);
+    await openApp("/settings");
+    const before = dumpTables();
+    failNext(statement);
+    await erase();
+
+    expect(screen.getByTestId("failure")).toHaveTextContent(/couldn’t be erased/);
+    expect(dumpTables()).toEqual(before);
+  },
+);
+
+test("an erase that cannot rewrite the file says that traces may remain", async () => {
+  await seed(RECORDS);
+  await openApp("/settings");
+  failNext(/VACUUM/);
+  await erase();
+  expect(screen.getByTestId("failure")).toHaveTextContent(/traces may remain/);
+});
+
+test("a restore shows what the file holds, and writes only once confirmed", async () => {
+  await seed(RECORDS);
+  const file = { ...JSON.parse(await exportedText()), tasks: [] };
+  await openApp("/settings");
+  offerFile(file);
+  await press("backup-restore");
+  expect(screen.getByText(/0 tasks.*1 habit .*1 logged day .*It replaces/)).toBeOnTheScreen();
+  await pressButton("Cancel");
+  expect(dumpTables().tasks).toHaveLength(1);
+
+  offerFile(file);
+  await press("backup-restore");
+  await press("backup-confirm");
+  expect(screen.getByTestId("backup-done")).toBeOnTheScreen();
+  await pressButton("Back");
+  expect(screen.queryByTestId("tile-task")).toBeNull();
+});
+
+test("closing the picker says nothing, and a failed export says so", async () => {
+  await seed(RECORDS);
+  await openApp("/settings");
+  await press("backup-restore");
+  expect(screen.queryByTestId("backup-error")).toBeNull();
+
+  files.isFull = true;
+  await press("backup-export");
+  expect(screen.getByTestId("backup-error")).toHaveTextContent(/couldn’t be exported/);
+  expect(files.shared).toEqual([]);
+});

@@ -1,0 +1,25 @@
+// Export and restore without the screens.
+import { chooseBackup, exportBackup, restoreBackup } from "../actions/backup";
+import { files, offerFile } from "./files";
+import { dumpTables } from "./sqlite";
+
+export async function exportedText() {
+  await exportBackup(jest.fn());
+  return files.shared.at(-1).text;
+}
+
+export async function restoreFrom(contents, onProgress = jest.fn()) {
+  offerFile(contents);
+  await restoreBackup(await chooseBackup(onProgress), onProgress);
+}
+
+/** What a person entered, without what belongs to the device. */
+export function storedRecords() {
+  const { tasks, habits, habitLogs, reminders } = dumpTables();
+  return {
+    tasks,
+    habits,
+    habitLogs,
+    reminders: reminders.map(({ scheduledIds, ...rest }) => rest),
+  };
+}
