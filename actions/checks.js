@@ -7,7 +7,7 @@ import { celebrationDueAfter } from "../utils/celebration";
 import { countAfter } from "../utils/checks";
 import { addDays, earlierDay } from "../utils/days";
 import { goalOn } from "../utils/goals";
-import { countOn } from "../utils/habitDays";
+import { countOn, startAfterClearing } from "../utils/habitDays";
 import { commit } from "./commit";
 
 // A check made before a flight west can be dated this far ahead of the phone's own day.
@@ -45,7 +45,7 @@ export async function takeInChecks(checks) {
   }
 }
 
-async function checkHabit(db, data, { id, itemId, date, change }) {
+async function checkHabit(db, data, { id, itemId, date, change, fromPage }) {
   if (date > addDays(data.today, id ? WIDEST_ZONE_GAP_DAYS : 0)) return null;
 
   const habit = await findHabit(db, itemId, { from: date, to: date });
@@ -54,7 +54,11 @@ async function checkHabit(db, data, { id, itemId, date, change }) {
   if (count === before.count) return null;
 
   await putLog(db, { habitId: itemId, date, count, updatedAt: new Date().toISOString() });
-  const startedOn = count > 0 ? earlierDay(date, habit.startedOn) : habit.startedOn;
+  let startedOn = count > 0 ? earlierDay(date, habit.startedOn) : habit.startedOn;
+  // Only a habit's page reaches before its start, so only there can a slip have moved it.
+  if (fromPage && count === 0 && date === startedOn) {
+    startedOn = startAfterClearing(await findHabit(db, itemId));
+  }
   if (startedOn !== habit.startedOn) await putHabit(db, { ...habit, startedOn });
 
   const habits = data.habits.map((shown) =>

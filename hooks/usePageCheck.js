@@ -14,5 +14,6 @@ export function usePageCheck(itemId) {
     announce(checkedText(outcome, words));
   }
 
-  return (date, change) => reportFailure(checkItem({ itemId, date, change }).then(acknowledge));
+  return (date, change) =>
+    reportFailure(checkItem({ itemId, date, change, fromPage: true }).then(acknowledge));
 }

@@ -5,6 +5,7 @@ const env = {
   EXPO_NO_TELEMETRY: "1",
   EXPO_NO_TYPESCRIPT_SETUP: "1",
   EXPO_OFFLINE: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
   ...process.env,
 };
 

@@ -54,7 +54,7 @@ export function habitTile(habit, { date, week, today }) {
         : null,
     week: week.map((day) => ({
       date: day.date,
-      state: dayState(habit, day, today),
+      state: dayState(habit, day, week, today),
       isToday: day.date === today,
     })),
   };

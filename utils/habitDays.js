@@ -1,6 +1,6 @@
 // How a habit stands on a day. A habit carries `counts`, its logs as { date: count }.
 // A `day` here is one of the `{ date, weekday }` that weekOf returns.
-import { weekdayBit } from "./days";
+import { dayOf, earlierDay, weekdayBit } from "./days";
 import { goalOn } from "./goals";
 
 export function countOn(habit, date) {
@@ -29,10 +29,19 @@ export function isDueOn(habit, day, week) {
 }
 
 /** One of "done", "partial", "rest" (not due), "missed", "open" (today) and "future". */
-export function dayState(habit, day, today) {
+export function dayState(habit, day, week, today) {
   if (isDoneOn(habit, day.date)) return "done";
   if (countOn(habit, day.date) > 0) return "partial";
-  if (!isActiveOn(habit, day)) return "rest";
+  // By the days before it alone, so that nothing later changes how a past day stands.
+  const earlier = week.filter(({ date }) => date < day.date);
+  if (!isDueOn(habit, day, earlier)) return "rest";
   if (day.date === today) return "open";
   return day.date < today ? "missed" : "future";
+}
+
+/** With its first day's check taken back, a habit starts when made, or at an earlier check. */
+export function startAfterClearing({ startedOn, createdAt, counts }) {
+  const checked = Object.keys(counts).filter((date) => counts[date] > 0);
+  const start = checked.reduce(earlierDay, dayOf(Date.parse(createdAt)));
+  return start > startedOn ? start : startedOn;
 }

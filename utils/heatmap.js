@@ -1,16 +1,12 @@
 import { HEATMAP_SHADES, HEATMAP_WEEKS } from "../constants/heatmap";
-import { dayRange } from "./dayRange";
-import { addDays, firstDayOfWeek } from "./days";
+import { addDays, dayRange, firstDayOfWeek } from "./days";
 import { goalOn } from "./goals";
-import { countOn, dayState, isDueOn } from "./habitDays";
+import { countOn, dayState } from "./habitDays";
 
 // A month's name is about this many columns wide.
 const LABEL_COLUMNS = 3;
 
-/**
- * A cell for each day of the last 26 weeks, up to today. Its `state` is as dayState gives it, except
- * that the days after a weekly goal was met are not missed.
- */
+/** A cell for each day of the last 26 weeks, up to today. */
 export function heatmapCells(habit, { today, weekStart }) {
   const thisWeek = firstDayOfWeek(today, weekStart);
   const days = dayRange(addDays(thisWeek, (1 - HEATMAP_WEEKS) * 7), today);
@@ -19,7 +15,6 @@ export function heatmapCells(habit, { today, weekStart }) {
     const row = index % 7;
     const count = countOn(habit, day.date);
     const target = goalOn(habit, day.date).dailyTarget;
-    const isDue = isDueOn(habit, day, days.slice(index - row, index));
     return {
       date: day.date,
       column: (index - row) / 7,
@@ -27,7 +22,7 @@ export function heatmapCells(habit, { today, weekStart }) {
       count,
       target,
       shade: shadeOf(count, target),
-      state: count === 0 && !isDue ? "rest" : dayState(habit, day, today),
+      state: dayState(habit, day, days.slice(index - row, index), today),
     };
   });
 }

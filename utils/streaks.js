@@ -1,6 +1,5 @@
 // Each day is scored by the goal in force on it, so no later edit can change what it earned.
-import { dayRange } from "./dayRange";
-import { firstDayOfWeek } from "./days";
+import { dayRange, firstDayOfWeek } from "./days";
 import { goalOn } from "./goals";
 import { isActiveOn, isDoneOn } from "./habitDays";
 

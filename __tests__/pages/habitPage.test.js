@@ -90,7 +90,7 @@ test("plus and minus change today, between zero and the target", async () => {
   expectStreaks(0, 0);
 });
 
-test("a tap toggles a plain habit's day, and one before the start moves the start", async () => {
+test("a tap toggles a plain habit's day, and one before the start moves the start until taken back", async () => {
   await seed({ habits: [aHabit()] });
   await openApp("/habit/habit");
   await press("heat-2026-08-03");
@@ -100,7 +100,8 @@ test("a tap toggles a plain habit's day, and one before the start moves the star
   expectStreaks(0, 1);
 
   await press("heat-2026-08-03");
-  expect(screen.getByText("Missed")).toBeOnTheScreen();
+  expect(screen.getByText("Not due")).toBeOnTheScreen();
+  expect(query("SELECT startedOn FROM habits")).toEqual([{ startedOn: "2026-12-01" }]);
   expectStreaks(0, 0);
 });
 

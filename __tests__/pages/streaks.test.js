@@ -1,7 +1,6 @@
 import { setZone, TODAY } from "../../test/clock";
 import { aHabit } from "../../test/records";
-import { dayRange } from "../../utils/dayRange";
-import { daysFrom, weekdayOf } from "../../utils/days";
+import { dayRange, daysFrom, weekdayOf } from "../../utils/days";
 import { reviseHabit } from "../../utils/goals";
 import { heatmapCells, monthStarts, shadeOf } from "../../utils/heatmap";
 import { streaksOf } from "../../utils/streaks";

@@ -65,8 +65,8 @@ test("acceptance 10: the new-item forms, their errors and their sheets are in Tu
 });
 
 test.each([
-  ["task", "Görevi düzenle", "“Kira” silinsin mi?"],
-  ["habit", "Alışkanlığı düzenle", "“Su” silinsin mi?"],
+  ["task", "Görevi düzenle", "Bu görev silinsin mi?"],
+  ["habit", "Alışkanlığı düzenle", "Bu alışkanlık silinsin mi?"],
 ])("acceptance 10: editing and deleting a %s are in Turkish", async (kind, title, question) => {
   await seed({ ...RECORDS, settings: { language: "tr" } });
   await openApp(`/${kind}/${kind}/edit`);

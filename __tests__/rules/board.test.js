@@ -89,6 +89,11 @@ describe("a habit", () => {
     expect(tile.weekly.count).toBe(count);
   });
 
+  test("that has met its week is not due for the rest of it", () => {
+    const { week } = tileOf(weekly({ "2027-01-05": 1, [TODAY]: 1 }));
+    expect(week.map((day) => day.state).join(" ")).toBe("missed done done rest rest rest rest");
+  });
+
   test("cannot be checked on a future day", () => {
     expect(tileOf(aHabit(), { day: "2027-01-07" }).checkable).toBe(false);
     expect(tileOf(aHabit(), { day: "2027-01-05" }).checkable).toBe(true);

@@ -1,7 +1,9 @@
-import { View } from "react-native";
+import Archive from "lucide-react-native/icons/archive";
 import { useEditForm } from "../../hooks/useItemForm";
 import { useWords } from "../../hooks/useWords";
-import ConfirmedButton from "./ConfirmedButton";
+import ConfirmRow from "../settings/ConfirmRow";
+import RowGroup from "../settings/RowGroup";
+import DeleteRow from "../task/DeleteRow";
 import FormPage from "./FormPage";
 import HabitFields from "./HabitFields";
 import TaskFields from "./TaskFields";
@@ -14,28 +16,23 @@ export default function EditForm({ kind, item, isDeleted }) {
   return (
     <FormPage form={form} title={t(`form.${kind}.edit`)}>
       {kind === "task" ? <TaskFields form={form} /> : <HabitFields form={form} />}
-      <View className="mt-4 flex-row flex-wrap gap-gap">
+      <RowGroup>
         {kind === "habit" && !item.archived ? (
-          <ConfirmedButton
+          <ConfirmRow
             testID="form-archive"
-            variant="secondary"
-            title={t("form.archive")}
-            question={t("form.archiveTitle", { name })}
-            body={t("form.archiveBody")}
+            title={t("habitPage.archive")}
+            tone="primary"
+            icon={Archive}
+            question={{
+              title: t("form.archiveTitle", { name }),
+              body: t("form.archiveBody"),
+              action: t("habitPage.archive"),
+            }}
             onConfirm={form.archive}
-            className="grow basis-32"
           />
         ) : null}
-        <ConfirmedButton
-          testID="form-delete"
-          variant="danger"
-          title={t("common.delete")}
-          question={t("form.deleteTitle", { name })}
-          body={t(`form.${kind}.deleteBody`)}
-          onConfirm={form.remove}
-          className="grow basis-32"
-        />
-      </View>
+        <DeleteRow testID="form-delete" kind={kind} name={name} onDelete={form.remove} />
+      </RowGroup>
     </FormPage>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from "react";
 import Confirm from "../ui/Confirm";
 import Row from "./Row";
 
-/** A row that deletes something, once its `question` (Confirm's title, body and action) is answered. */
+/** A row that acts once its `question` (Confirm's title, body and action) is answered. */
 export default function ConfirmRow({ question, onConfirm, ...props }) {
   const [isAsking, setAsking] = useState(false);
 

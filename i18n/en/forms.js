@@ -1,11 +1,7 @@
 export default {
   form: {
-    task: { new: "New task", edit: "Edit task", deleteBody: "This can’t be undone." },
-    habit: {
-      new: "New habit",
-      edit: "Edit habit",
-      deleteBody: "Its whole history goes with it. This can’t be undone.",
-    },
+    task: { new: "New task", edit: "Edit task" },
+    habit: { new: "New habit", edit: "Edit habit" },
     kind: "Kind of item",
     title: "Title",
     titleHint: "What needs doing?",
@@ -33,8 +29,6 @@ export default {
     discardTitle: "Discard your changes?",
     discardBody: "What you entered hasn’t been saved.",
     discard: "Discard",
-    deleteTitle: "Delete “{{name}}”?",
-    archive: "Archive",
     archiveTitle: "Archive “{{name}}”?",
     archiveBody: "It leaves the board and keeps its history. You can bring it back in Settings.",
   },

@@ -1,11 +1,7 @@
 export default {
   form: {
-    task: { new: "Yeni görev", edit: "Görevi düzenle", deleteBody: "Bu işlem geri alınamaz." },
-    habit: {
-      new: "Yeni alışkanlık",
-      edit: "Alışkanlığı düzenle",
-      deleteBody: "Tüm geçmişi de silinir. Bu işlem geri alınamaz.",
-    },
+    task: { new: "Yeni görev", edit: "Görevi düzenle" },
+    habit: { new: "Yeni alışkanlık", edit: "Alışkanlığı düzenle" },
     kind: "Öğe türü",
     title: "Başlık",
     titleHint: "Ne yapılacak?",
@@ -33,8 +29,6 @@ export default {
     discardTitle: "Değişiklikler silinsin mi?",
     discardBody: "Girdikleriniz kaydedilmedi.",
     discard: "Kaydetmeden çık",
-    deleteTitle: "“{{name}}” silinsin mi?",
-    archive: "Arşivle",
     archiveTitle: "“{{name}}” arşivlensin mi?",
     archiveBody: "Panodan kalkar, geçmişi saklanır. Ayarlar’dan geri getirebilirsiniz.",
   },
