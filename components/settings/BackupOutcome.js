@@ -10,7 +10,7 @@ export default function BackupOutcome({ outcome, onClose }) {
   const words = useWords();
   return (
     <ScrollView
-      className="max-h-64 rounded-card bg-graphite"
+      className="max-h-[256px] rounded-card bg-graphite"
       contentContainerClassName="flex-row items-start"
     >
       <Txt
