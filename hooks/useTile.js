@@ -4,6 +4,7 @@ import { checkedText } from "../i18n/tileText";
 import { announce, checkHaptic } from "./feedback";
 import { openItem } from "./navigation";
 import { useBoardState } from "./useBoardState";
+import { readHistoryAhead } from "./useHabitHistory";
 
 /** Follows one tile, so that a check on another never draws it again. */
 export function useTile(id, isBelowFold) {
@@ -14,6 +15,11 @@ export function useTile(id, isBelowFold) {
 }
 
 export function useTileActions(tile, words) {
+  function open() {
+    if (tile.kind === "habit") readHistoryAhead(tile.id);
+    openItem(tile);
+  }
+
   async function check(change) {
     const outcome = await checkTile(tile, change);
     if (!outcome) return;
@@ -27,7 +33,7 @@ export function useTileActions(tile, words) {
   }
 
   return {
-    open: () => openItem(tile),
+    open,
     check: () => check(),
     removeOne: () => check({ kind: "remove" }),
     moveEarlier: () => move(-1),

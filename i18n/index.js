@@ -36,13 +36,13 @@ export function applyLanguage(setting) {
   i18n.changeLanguage(language);
 }
 
-// Every tile asks for the same few plain strings, and i18next would work each one out again.
+// Tiles and reminders ask for the same few strings, and i18next would work each one out again.
 function translator(language) {
   const translate = i18n.getFixedT(language);
-  const plain = new Map();
+  const known = new Map();
   return function t(key, values) {
-    if (values) return translate(key, values);
-    if (!plain.has(key)) plain.set(key, translate(key));
-    return plain.get(key);
+    const request = values ? key + JSON.stringify(values) : key;
+    if (!known.has(request)) known.set(request, translate(key, values));
+    return known.get(request);
   };
 }

@@ -17,7 +17,7 @@ import StreakCard from "./StreakCard";
 export default function HabitHistory({ habit, calendar, onCheck, children }) {
   const { t } = useWords();
   const { history, failed, retry } = useHabitHistory(habit);
-  const isDrawn = useDeferredValue(history !== null);
+  const isDrawn = useDeferredValue(history !== null, false);
 
   if (failed) {
     return (

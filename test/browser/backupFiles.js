@@ -1,16 +1,20 @@
 const fs = require("node:fs");
 
 /** From Settings: picks a file that holds this text, or this object as JSON. */
-async function chooseFile(page, contents) {
+function chooseFile(page, contents) {
   const text = typeof contents === "string" ? contents : JSON.stringify(contents);
-  const choosing = page.waitForEvent("filechooser");
-  await page.getByTestId("backup-restore").tap();
-  const chooser = await choosing;
-  await chooser.setFiles({
+  return pickFile(page, {
     name: "backup.json",
     mimeType: "application/json",
     buffer: Buffer.from(text),
   });
+}
+
+/** Takes a path, or what Playwright takes for a file. */
+async function pickFile(page, file) {
+  const choosing = page.waitForEvent("filechooser");
+  await page.getByTestId("backup-restore").tap();
+  await (await choosing).setFiles(file);
 }
 
 /** From Settings: resolves to the name and the text of the download. */
@@ -24,4 +28,4 @@ async function exportFile(page) {
   };
 }
 
-module.exports = { chooseFile, exportFile };
+module.exports = { chooseFile, exportFile, pickFile };

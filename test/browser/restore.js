@@ -1,3 +1,5 @@
+const { chooseFile, pickFile } = require("./backupFiles");
+
 const CREATED = "2026-12-01T09:00:00.000Z";
 
 /** A backup file from the few fields that matter. A habit's `counts` become its logs. */
@@ -53,19 +55,7 @@ function backupOf({ tasks = [], habits = [], settings = {} }) {
 /** Restores through Settings, as a person would. `file` is a path or a backup object. */
 async function restore(page, file) {
   await page.goto("/settings");
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByTestId("backup-restore").click();
-  await (
-    await chooser
-  ).setFiles(
-    typeof file === "string"
-      ? file
-      : {
-          name: "backup.json",
-          mimeType: "application/json",
-          buffer: Buffer.from(JSON.stringify(file)),
-        },
-  );
+  await (typeof file === "string" ? pickFile : chooseFile)(page, file);
   await page.getByTestId("backup-confirm").click({ timeout: 120_000 });
   await page.getByTestId("backup-done").waitFor({ timeout: 120_000 });
 }
