@@ -15,6 +15,7 @@ const STEPS = [
   () => require("expo-router").Stack,
   () => require("react-native-reanimated").default,
   () => require("react-native-gesture-handler").GestureDetector,
+  () => require("react-native-sortables").default,
   () => require("react-native-svg").default,
 ];
 

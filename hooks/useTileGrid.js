@@ -5,18 +5,14 @@ import { useBoardState } from "./useBoardState";
 
 const BATCH_PAUSE_MS = 50;
 
-/**
- * The ids to lay out. Launch waits only for a plain first screenful: dragging, and then the tiles
- * further down, follow in batches.
- */
+/** The ids to lay out. Those below the first screenful follow in batches, so launch never waits. */
 export function useTileGrid(batchSize) {
   const order = useBoardState((state) => state.order);
-  const [batches, setBatches] = useState(0);
+  const [batches, setBatches] = useState(1);
   // The grid keeps a dropped order until its ids change, so a refused drop has to pass through here.
   const [dropped, setDropped] = useState(null);
-  const isSortable = batches > 0;
-  const shown = Math.max(batches, 1) * batchSize;
-  const isPartial = !isSortable || shown < order.length;
+  const shown = batches * batchSize;
+  const isPartial = shown < order.length;
 
   useEffect(() => {
     if (!isPartial) return;
@@ -30,5 +26,5 @@ export function useTileGrid(batchSize) {
     setTimeout(() => setDropped(null));
   }
 
-  return { ids: dropped ?? order.slice(0, shown), isSortable, onDragStart: tapHaptic, onDragEnd };
+  return { ids: dropped ?? order.slice(0, shown), onDragStart: tapHaptic, onDragEnd };
 }

@@ -4,21 +4,18 @@ import { useTile } from "../../hooks/useTile";
 import { useTileGrid } from "../../hooks/useTileGrid";
 import { layout, motion } from "../../src/design";
 import EmptyBoard from "./EmptyBoard";
-import PlainGrid from "./PlainGrid";
 import Tile from "./Tile";
 
 export default function TileGrid({ scrollRef, columns, tileHeight, tilesOnScreen }) {
-  const { ids, isSortable, onDragStart, onDragEnd } = useTileGrid(tilesOnScreen);
-  const renderItem = ({ item, index }) => (
-    <LiveTile id={item} height={tileHeight} isBelowFold={index >= tilesOnScreen} />
-  );
-
+  const { ids, onDragStart, onDragEnd } = useTileGrid(tilesOnScreen);
   if (ids.length === 0) return <EmptyBoard />;
-  if (!isSortable) return <PlainGrid data={ids} renderItem={renderItem} columns={columns} />;
+
   return (
     <Sortable.Grid
       data={ids}
-      renderItem={renderItem}
+      renderItem={({ item, index }) => (
+        <LiveTile id={item} height={tileHeight} isBelowFold={index >= tilesOnScreen} />
+      )}
       columns={columns}
       columnGap={layout.gap}
       rowGap={layout.gap}
